@@ -1,0 +1,14 @@
+// The cut-out is stored as raw RGBA: lossless, and it costs the steps that read it no CPU.
+const FILE = 'cutout.rgba';
+
+export const cutoutFiles = ({ data }) => ({
+  [FILE]: new Uint8Array(data.buffer, data.byteOffset, data.byteLength),
+});
+
+/** The product as a box-sized image with straight alpha, and where that box lies in the source. */
+export async function readCutout(job) {
+  const { box } = job.cutout;
+  const bytes = await job.read(FILE);
+  const data = new Uint8ClampedArray(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  return { image: { data, width: box.width, height: box.height }, box };
+}
