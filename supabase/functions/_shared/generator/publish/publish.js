@@ -20,9 +20,9 @@ function thumbnailOf(image) {
 }
 
 export async function publish(job) {
-  const { frame, areaDifference, finishedFile = 'image.jpg' } = job.state;
+  const { frame, areaDifference } = job.state;
   const { items, touchesEdge, confidence } = job.cutout;
-  const clean = await job.read(finishedFile);
+  const clean = await job.read('image.jpg');
   const image = await decodeJpeg(clean);
   const cutout = await readCutout(job);
   const { width, height } = image;
