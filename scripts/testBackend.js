@@ -1,10 +1,16 @@
-// `npm run backend:test -- start|stop`: keeps an empty test backend up while you run single test files.
+// `npm run backend:test -- ACTION...`: the set-up of `npm test`, kept up while you run single test files.
 import { testBackend } from './lib/localBackend.js';
+import { buildTestApp } from './lib/testApp.js';
 
-const [action] = process.argv.slice(2);
-if (action === 'start') console.log(await testBackend().start({ empty: true }));
-else if (action === 'stop') testBackend().stop();
-else {
-  console.error('Usage: npm run backend:test -- start|stop');
-  process.exitCode = 2;
+const ACTIONS = {
+  start: async () => console.log(await testBackend().start({ empty: true })),
+  build: () => buildTestApp(testBackend().describe()),
+  stop: () => testBackend().stop(),
+};
+
+const names = process.argv.slice(2);
+if (names.length === 0 || !names.every((name) => name in ACTIONS)) {
+  console.error(`Usage: npm run backend:test -- ${Object.keys(ACTIONS).join('|')}...`);
+  process.exit(2);
 }
+for (const name of names) await ACTIONS[name]();

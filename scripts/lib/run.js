@@ -17,4 +17,5 @@ export function run(command, args, { env, ...options } = {}) {
   return stdout;
 }
 
-export const outputOf = (command, args) => run(command, args, { stdio: ['ignore', 'pipe', 'inherit'] });
+export const outputOf = (command, args, options) =>
+  run(command, args, { stdio: ['ignore', 'pipe', 'inherit'], ...options });

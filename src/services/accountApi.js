@@ -1,0 +1,3 @@
+import { callRpc } from './backend';
+
+export const fetchAccount = () => callRpc('account_summary');

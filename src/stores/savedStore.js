@@ -1,0 +1,24 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import { savedState } from '../services/savedState';
+
+const savedStores = [];
+
+/** A store that outlasts a relaunch. A change of its saved shape needs a higher `version` and a `migrate`. */
+export function createSavedStore(name, initialState, options) {
+  const store = create(
+    persist(() => initialState, {
+      name: `plinth.${name}`,
+      storage: savedState,
+      skipHydration: true,
+      ...options,
+    }),
+  );
+  savedStores.push(store);
+  return store;
+}
+
+export const restoreSavedStores = () => Promise.all(savedStores.map((store) => store.persist.rehydrate()));
+
+export const resetSavedStores = () =>
+  Promise.all(savedStores.map((store) => store.setState(store.getInitialState(), true)));
