@@ -1,17 +1,13 @@
+import { readUpTo } from './readUpTo.js';
 import { Refusal } from './refusal.js';
 
 const MAX_BODY_BYTES = 64_000;
 
 async function readJson(request) {
-  const chunks = [];
-  let length = 0;
-  for await (const chunk of request.body ?? []) {
-    length += chunk.length;
-    if (length > MAX_BODY_BYTES) throw new Refusal(413, 'bad_request', 'The request is over 64 KB.');
-    chunks.push(chunk);
-  }
+  const bytes = await readUpTo(request, MAX_BODY_BYTES);
+  if (!bytes) throw new Refusal(413, 'bad_request', 'The request is over 64 KB.');
   try {
-    return JSON.parse(await new Blob(chunks).text());
+    return JSON.parse(new TextDecoder().decode(bytes));
   } catch {
     throw new Refusal(400, 'bad_request', 'The request is not valid JSON.');
   }

@@ -6,7 +6,8 @@ import { rpc, supabase } from './supabase.js';
 
 // The 10 s lease of a worker that died, and a little more.
 const LEASE_OVER_MS = 10_500;
-const RECALLS = 3;
+// Enough to outlast the minute for which hosted Supabase blocks a chain that made too many calls.
+const RECALLS = 6;
 const WATCH_EVERY_MS = 10_000;
 const WATCH_FOR_MS = 120_000;
 

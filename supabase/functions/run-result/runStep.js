@@ -36,7 +36,10 @@ async function attemptStep(lease) {
     const reply = await rpc('finish_step', { lease_id: lease.id, outcome });
     return { ...reply, chainGoesOn: reply.held && !outcome.output };
   } catch (error) {
-    if (error instanceof StepFailure) return await rpc('fail_step', { lease_id: lease.id, code: error.code });
+    if (error instanceof StepFailure) {
+      console.warn(`Task ${lease.taskId}: ${error.code}. ${error.message}`);
+      return await rpc('fail_step', { lease_id: lease.id, code: error.code });
+    }
     if (!signal.aborted) {
       console.error(`Step "${lease.step}" of task ${lease.taskId} failed.`, error);
       await sleep(PAUSE_AFTER_ERROR_MS);
