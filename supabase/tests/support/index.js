@@ -4,3 +4,4 @@ export * from './photos.js';
 export * from './seedTasks.js';
 export * from './sellers.js';
 export * from './tasks.js';
+export * from './workers.js';
