@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
+import { CHROMIUM } from './scripts/lib/chromium.js';
 import { TEST_APP_DIR, TEST_APP_PORT } from './scripts/lib/testApp.js';
 
 const QUIET_NETWORK = ['--disable-quic', '--disable-background-networking', '--disable-component-update'];
@@ -23,7 +23,7 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: which.sync(process.env.PLINTH_CHROMIUM ?? 'chromium'),
+      executablePath: CHROMIUM,
       args: QUIET_NETWORK,
     },
   },

@@ -1,20 +1,15 @@
 // The web build that browser tests and benchmarks open.
 import { join } from 'node:path';
+import { appSettings, expo } from './expo.js';
 import { TEST_PORT } from './localBackend.js';
-import { outputOf, ROOT } from './run.js';
+import { ROOT } from './run.js';
 
 export const TEST_APP_DIR = join(ROOT, '.local', `web-${TEST_PORT}`);
 export const TEST_APP_PORT = TEST_PORT + 10;
 
-export function exportApp({ platform, outputDir, settings, flags = [] }) {
-  outputOf('npx', ['expo', 'export', '--platform', platform, '--output-dir', outputDir, ...flags], {
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1', ...settings },
-  });
-}
-
-export const buildTestApp = ({ url, anonKey }) =>
-  exportApp({
-    platform: 'web',
-    outputDir: TEST_APP_DIR,
-    settings: { EXPO_PUBLIC_SUPABASE_URL: url, EXPO_PUBLIC_SUPABASE_ANON_KEY: anonKey, PLINTH_DEV: '1' },
+export const buildTestApp = (backend) =>
+  expo(['export', '--platform', 'web', '--output-dir', TEST_APP_DIR], {
+    ...appSettings(backend),
+    EXPO_NO_DOTENV: '1',
+    PLINTH_DEV: '1',
   });

@@ -93,6 +93,8 @@ export function startSync() {
     whenChanged(useConnection, isAwake, syncNow),
     whenChanged(useConnection, ({ session }) => session, wakeSenders),
     whenChanged(useSubmission, ({ submission }) => submission?.order.taskId, wakeSubmission),
+    // A refusal can mean that the balance shown was out of date.
+    whenChanged(useSubmission, ({ refusal }) => refusal, wakeReads),
     whenChanged(useOutbox, ({ entries }) => entries.at(-1), wakeOutbox),
     whenChanged(useAccount, selectIsPurchaser, wakeImages),
     whenChanged(useTasks, ({ tasks }) => tasks, wakeImages),
