@@ -1,0 +1,1 @@
+export { realStoreNamed as storeNamed } from './realStores.js';
