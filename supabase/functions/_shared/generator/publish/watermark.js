@@ -1,5 +1,5 @@
 // Repeats the wordmark on a diagonal over the whole image, so that no crop of the product avoids it.
-// Each word is a veil of white with a fine dark rim: one or the other shows on any color, and a label
+// Each word is a pale veil with a fine dark rim: one or the other shows on any color, and a label
 // can be read through both.
 import { WORDMARK } from './wordmark.js';
 
@@ -7,12 +7,13 @@ const TILT = (-30 * Math.PI) / 180;
 // As a share of the image's longer side.
 const WORD_WIDTH = 0.15;
 // In word widths.
-const WORD_PITCH = 1.55;
-const ROW_PITCH = 0.85;
+const WORD_PITCH = 1.8;
+const ROW_PITCH = 1.1;
 // In the wordmark's units.
-const RIM_WIDTH = 2.6;
-const FILL_OPACITY = 0.3;
-const RIM_OPACITY = 0.26;
+const RIM_WIDTH = 2.2;
+const FILL_TONE = 225;
+const FILL_OPACITY = 0.34;
+const RIM_OPACITY = 0.18;
 
 const COS = Math.cos(TILT);
 const SIN = Math.sin(TILT);
@@ -33,7 +34,7 @@ function traceSegment(distances, side, [fromX, fromY], [toX, toY], reach) {
   }
 }
 
-// One tilted word, as the pixels it touches: offset from its center, and how white and how dark.
+// One tilted word, as the pixels it touches: offset from its center, and the opacity of fill and rim.
 function drawWord(wordWidth) {
   const scale = wordWidth / WORDMARK.width;
   const penRadius = (WORDMARK.penWidth / 2) * scale;
@@ -59,8 +60,8 @@ function drawWord(wordWidth) {
     pixels.push({
       x: (index % side) - center,
       y: Math.floor(index / side) - center,
-      white: withinPen * FILL_OPACITY,
-      dark: (withinRim - withinPen) * RIM_OPACITY,
+      fill: withinPen * FILL_OPACITY,
+      rim: (withinRim - withinPen) * RIM_OPACITY,
     });
   });
   return pixels;
@@ -71,10 +72,10 @@ function stampWord({ data, width, height }, word, centerX, centerY) {
     const x = centerX + pixel.x;
     const y = centerY + pixel.y;
     if (x < 0 || y < 0 || x >= width || y >= height) continue;
-    const kept = 1 - pixel.white - pixel.dark;
+    const kept = 1 - pixel.fill - pixel.rim;
     const at = (y * width + x) * 4;
     for (let channel = at; channel < at + 3; channel++)
-      data[channel] = data[channel] * kept + 255 * pixel.white;
+      data[channel] = data[channel] * kept + FILL_TONE * pixel.fill;
   }
 }
 
