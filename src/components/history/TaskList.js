@@ -1,0 +1,83 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '../../constants/tokens';
+import { useLink } from '../../stores/connection';
+import { loadMoreHistory, refreshHistory, useHistory } from '../../stores/history';
+import { ConnectionBanner } from '../ConnectionBanner';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { useAction } from '../ui/useAction';
+import { HistoryRow } from './HistoryRow';
+import { HistorySkeleton } from './HistorySkeleton';
+
+// Left on, a new task would arrive out of sight above the first row.
+const SHOW_NEW_ROWS = { disabled: true };
+
+const idOf = (task) => task.id;
+
+function LoadFailure({ message, onRetry }) {
+  return (
+    <Notice tone="warning" message={message} style={styles.notice}>
+      <Button variant="outline" icon="retry" label="Try again" onPress={onRetry} />
+    </Notice>
+  );
+}
+
+function Top() {
+  const hasFailed = useHistory(({ status }) => status === 'failed');
+  if (useLink() !== 'ready') return <ConnectionBanner style={styles.notice} />;
+  return hasFailed && <LoadFailure message="This list may be out of date." onRetry={refreshHistory} />;
+}
+
+function Bottom() {
+  const { status, hasMore } = useHistory();
+  const isOffline = useLink() === 'offline';
+  if (!hasMore) return null;
+  if (isOffline)
+    return (
+      <Notice tone="neutral" message="Older tasks load when you’re back online." style={styles.notice} />
+    );
+  if (status === 'failed')
+    return <LoadFailure message="Older tasks didn’t load." onRetry={loadMoreHistory} />;
+  return <HistorySkeleton rows={1} />;
+}
+
+/** The list reports its end only once, perhaps during a load or offline, so the wish for more is kept. */
+function usePaging(tasks) {
+  const [reachedId, setReachedId] = useState(null);
+  const isConnected = useLink() === 'ready';
+  const isIdle = useHistory(({ status }) => status === 'ready');
+  const lastId = tasks.at(-1).id;
+
+  useEffect(() => {
+    if (reachedId === lastId && isConnected && isIdle) loadMoreHistory();
+  }, [reachedId, lastId, isConnected, isIdle]);
+
+  return () => setReachedId(lastId);
+}
+
+export function TaskList({ tasks, questionedId, ...row }) {
+  const refresh = useAction(refreshHistory);
+  const onEndReached = usePaging(tasks);
+
+  return (
+    <FlashList
+      testID="history-list"
+      data={tasks}
+      keyExtractor={idOf}
+      renderItem={({ item }) => <HistoryRow task={item} isInQuestion={item.id === questionedId} {...row} />}
+      ListHeaderComponent={Top}
+      ListFooterComponent={Bottom}
+      maintainVisibleContentPosition={SHOW_NEW_ROWS}
+      refreshing={refresh.isBusy}
+      onRefresh={refresh.run}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: space.gutter, marginVertical: space.md },
+});
