@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { Group } from '../ui/Group';
+import { Row } from '../ui/Row';
+
+export function RemoveWatermarkRow({ onLeave }) {
+  const navigation = useNavigation();
+
+  function openStore() {
+    onLeave();
+    navigation.navigate('Store');
+  }
+
+  return (
+    <Group>
+      <Row
+        icon="sparkle"
+        tone="warning"
+        title="Remove watermark"
+        aria-label="Remove watermark"
+        detail="Any plan or pack clears it, from this image too."
+        onPress={openStore}
+      />
+    </Group>
+  );
+}
