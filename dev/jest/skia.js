@@ -1,0 +1,28 @@
+// React Native Skia on CanvasKit, which draws real pixels. Await `startSkia` before the first drawing.
+import { JsiSkApi } from '@shopify/react-native-skia/lib/commonjs/skia/web';
+
+export * from '@shopify/react-native-skia/lib/commonjs/skia/types';
+
+export const Skia = {};
+
+export async function startSkia() {
+  const canvasKit = globalThis.CanvasKit ?? (await require('canvaskit-wasm/bin/full/canvaskit')());
+
+  // CanvasKit's own surfaces are sRGB. A phone's have no color space, and so convert no colors.
+  function MakeSurface(width, height) {
+    const info = {
+      width,
+      height,
+      colorType: canvasKit.ColorType.RGBA_8888,
+      alphaType: canvasKit.AlphaType.Premul,
+      colorSpace: null,
+    };
+    return canvasKit.MakeRasterDirectSurface(
+      info,
+      canvasKit.Malloc(Uint8Array, 4 * width * height),
+      4 * width,
+    );
+  }
+
+  Object.assign(Skia, JsiSkApi({ ...canvasKit, MakeSurface }));
+}

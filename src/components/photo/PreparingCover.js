@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+import { color, radius, space } from '../../constants/tokens';
+import { Announced } from '../ui/Announced';
+import { Loader } from '../ui/Loader';
+import { Text } from '../ui/Text';
+
+const MESSAGE = 'Preparing your photo…';
+
+export function PreparingCover() {
+  return (
+    <Announced message={MESSAGE} style={styles.cover}>
+      <Loader size={32} />
+      <Text ink="textOnWash">{MESSAGE}</Text>
+    </Announced>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    borderRadius: radius.card,
+    backgroundColor: color.surfaceStrong,
+  },
+});
