@@ -13,8 +13,8 @@ function reorderFilter(values, [outs, ins, rows, columns]) {
   return reordered;
 }
 
-/** Each layer names its inputs by their place in the list. Only what the first output needs is kept. */
-export function convertOnnx(bytes) {
+/** Each layer names its inputs by their place in the list. Only what `outputName` needs is kept. */
+export function convertOnnx(bytes, outputName) {
   const { graph } = onnxProto.onnx.ModelProto.decode(bytes);
   const producers = new Map(graph.node.map((node) => [node.output[0], node]));
   const constants = new Map(graph.initializer.map((tensor) => [tensor.name, tensor]));
@@ -68,6 +68,6 @@ export function convertOnnx(bytes) {
     return places.get(name);
   }
 
-  placeOf(graph.output[0].name);
+  placeOf(outputName);
   return { layers, weights: Buffer.concat(weights) };
 }

@@ -6,7 +6,7 @@ import { StepFailure } from '../stepFailure.js';
 import { cutoutFiles } from './cutoutFile.js';
 import { runNetwork } from './network.js';
 
-const SIZE = 192;
+const SIZE = 256;
 
 const segment = (image, size) => runNetwork(resizeImage(image, { width: size, height: size }));
 

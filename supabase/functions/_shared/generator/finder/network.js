@@ -6,6 +6,10 @@ const INSTALLED = new URL('../../installed/', import.meta.url);
 const IMAGENET_MEAN = [0.485, 0.456, 0.406];
 const IMAGENET_DEVIATION = [0.229, 0.224, 0.225];
 
+// The first stage's 64-channel tensors would take 26 MB each, so they only ever exist as strips of rows.
+const STRIP_ROWS = 64;
+const STRIP_OVERLAP = 2;
+
 const OPERATIONS = {
   conv: ([x], { filter, bias, dilation, activation }) =>
     tf.fused.conv2d({ x, filter, bias, activation, strides: 1, pad: 'same', dilations: dilation }),
@@ -16,19 +20,62 @@ const OPERATIONS = {
   sigmoid: ([x]) => tf.sigmoid(x),
 };
 
+function markStripLayers(layers) {
+  const residual = layers.find(({ op }) => op === 'add');
+  const [lastConv, firstConv] = residual.inputs;
+  for (const layer of [residual, firstConv, lastConv, lastConv.inputs[0]]) layer.inStrips = true;
+}
+
+const wholeInputsOf = (layer) =>
+  layer.inputs.flatMap((input) => (input.inStrips ? wholeInputsOf(input) : input));
+
 async function load() {
   tf.env().set('WASM_HAS_MULTITHREAD_SUPPORT', false);
   await tf.setBackend('wasm');
   const layers = JSON.parse(await Deno.readTextFile(new URL('u2netp.json', INSTALLED)));
   const weights = new Float32Array((await Deno.readFile(new URL('u2netp.bin', INSTALLED))).buffer);
-  const tensorAt = (at, shape) => tf.tensor(weights.slice(at, at + tf.util.sizeFromShape(shape)), shape);
-  for (const [place, layer] of layers.entries()) {
-    for (const input of layer.inputs) layers[input].lastUse = place;
+  const tensorAt = (at, shape) => tf.tensor(weights.subarray(at, at + tf.util.sizeFromShape(shape)), shape);
+  for (const layer of layers) {
+    layer.inputs = layer.inputs.map((place) => layers[place]);
     if (layer.op !== 'conv') continue;
     layer.filter = tensorAt(layer.filterAt, layer.shape);
     layer.bias = tensorAt(layer.biasAt, layer.shape.slice(3));
   }
-  return layers;
+  markStripLayers(layers);
+  const wholeLayers = layers.filter(({ inStrips }) => !inStrips);
+  for (const layer of wholeLayers) for (const input of wholeInputsOf(layer)) input.lastUser = layer;
+  return wholeLayers;
+}
+
+function runInStrips(layer, tensors, height) {
+  const rows = (tensor, from, to) => tf.slice(tensor, [0, from], [1, Math.ceil(to) - from]);
+  const scale = layer.op === 'halve' ? 0.5 : 1;
+  const strips = [];
+  for (let top = 0; top < height; top += STRIP_ROWS) {
+    const bottom = Math.min(top + STRIP_ROWS, height);
+    const from = Math.max(top - STRIP_OVERLAP, 0);
+    const to = Math.min(bottom + STRIP_OVERLAP, height);
+    const stripOf = (part) =>
+      tensors.has(part)
+        ? rows(tensors.get(part), from, to)
+        : tf.tidy(() => OPERATIONS[part.op](part.inputs.map(stripOf), part));
+    strips.push(tf.tidy(() => rows(stripOf(layer), (top - from) * scale, (bottom - from) * scale)));
+  }
+  return tf.concat(strips, 1);
+}
+
+function runLayers([first, ...rest], input) {
+  const tensors = new Map([[first, input]]);
+  for (const layer of rest) {
+    const inputs = layer.inputs.map((source) => tensors.get(source));
+    const run = () =>
+      inputs.every(Boolean)
+        ? OPERATIONS[layer.op](inputs, layer)
+        : runInStrips(layer, tensors, input.shape[1]);
+    tensors.set(layer, tf.tidy(run));
+    for (const source of wholeInputsOf(layer)) if (source.lastUser === layer) tensors.get(source).dispose();
+  }
+  return tensors.get(rest.at(-1));
 }
 
 function inputTensor({ data, width, height }) {
@@ -44,21 +91,7 @@ let loading;
 /** How likely each pixel of a small image is to be the product, as a mask of the same size. */
 export async function runNetwork(image) {
   const layers = await (loading ??= load());
-  const chances = tf.tidy(() => {
-    const tensors = [inputTensor(image)];
-    for (let place = 1; place < layers.length; place++) {
-      const layer = layers[place];
-      tensors[place] = OPERATIONS[layer.op](
-        layer.inputs.map((input) => tensors[input]),
-        layer,
-      );
-      for (const input of layer.inputs) if (layers[input].lastUse === place) tensors[input].dispose();
-    }
-    return tensors.at(-1).dataSync();
-  });
-  return {
-    data: Uint8Array.from(chances, (chance) => Math.round(chance * 255)),
-    width: image.width,
-    height: image.height,
-  };
+  const chances = tf.tidy(() => runLayers(layers, inputTensor(image)).dataSync());
+  const data = new Uint8Array(chances.map((chance) => Math.round(chance * 255)));
+  return { data, width: image.width, height: image.height };
 }
