@@ -5,7 +5,7 @@ import { answer, breakCall, CALLS, drop, hang, loseReply, watchCall } from './su
 import { expect, test } from './support/test.js';
 
 const BOTH = ['white_studio', 'soft_shadow'];
-const QUIET_MS = 4500;
+const QUIET_MS = 3000;
 
 const called = (fault, times = 1) => expect.poll(() => fault.times.length).toBeGreaterThanOrEqual(times);
 
