@@ -1,4 +1,5 @@
 // The device's copy of the seller's tasks, newest first.
+import { removeExportCopy } from '../services/exportTargets';
 import { removeImages } from '../services/imageCache';
 import * as tasksApi from '../services/tasksApi';
 import { belongsToTask } from '../utils/storedImages';
@@ -34,6 +35,7 @@ export async function forgetTasks(taskIds) {
   if (taskIds.length === 0) return;
   useTasks.setState({ tasks: allTasks().filter(({ id }) => !taskIds.includes(id)) });
   await removeImages((name) => taskIds.some((taskId) => belongsToTask(name, taskId)));
+  removeExportCopy();
 }
 
 /** Takes the server's word for `expected`: those it left out of `tasks` were deleted elsewhere. */
