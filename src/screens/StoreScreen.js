@@ -1,5 +1,77 @@
-import { Screen } from '../components/ui/Screen';
+import { useEffect, useState } from 'react';
+import { PRODUCTS } from '../../supabase/functions/_shared/catalog.js';
+import { ConnectionBanner } from '../components/ConnectionBanner';
+import { FinePrint } from '../components/store/FinePrint';
+import { Offers } from '../components/store/Offers';
+import { PricesError } from '../components/store/PricesError';
+import { StandingCard } from '../components/store/StandingCard';
+import { StoreFrame } from '../components/store/StoreFrame';
+import { usePrices } from '../components/store/usePrices';
+import { Button } from '../components/ui/Button';
+import { Notice } from '../components/ui/Notice';
+import { Text } from '../components/ui/Text';
+import { useAction } from '../components/ui/useAction';
+import { useAccount } from '../stores/account';
+import { useLink } from '../stores/connection';
+import { buy, manageSubscription, restorePurchases } from '../stores/purchases';
+import { setPurchaseNews, usePurchaseNews } from '../stores/verification';
+import { describePurchaseNews } from '../utils/describePurchaseNews';
+import { offersOfKind, offersOnSale, paymentTerms, purchaseLabel } from '../utils/offers';
+import { spendBlocker } from '../utils/spendBlocker';
 
 export function StoreScreen() {
-  return <Screen title="Store" />;
+  const { account } = useAccount();
+  const { news } = usePurchaseNews();
+  const link = useLink();
+  const { prices, error: pricesError, reload } = usePrices();
+  const [wantedId, setWantedId] = useState(offersOfKind('pack')[0]);
+  useEffect(() => () => setPurchaseNews(null), []);
+
+  const onSale = offersOnSale(prices);
+  const productId = onSale.includes(wantedId) ? wantedId : onSale[0];
+  const isCurrentPlan = account !== null && PRODUCTS[productId].plan === account.entitlement;
+  const purchase = useAction(() => (isCurrentPlan ? manageSubscription() : buy(productId)));
+  const restore = useAction(restorePurchases);
+  const isClosed = link !== 'ready' || !prices;
+  const error = purchase.error ?? restore.error;
+
+  const buttonFor = (action, other) => ({
+    busy: action.isBusy,
+    disabled: isClosed || other.isBusy,
+    onPress() {
+      setPurchaseNews(null);
+      other.clearError();
+      action.run();
+    },
+  });
+
+  const footer = (
+    <>
+      {news && <Notice {...describePurchaseNews(news)} />}
+      {error && <Notice tone="danger" message={error.message} />}
+      {link !== 'ready' && (
+        <Text ink="onDarkMuted" centered>
+          {spendBlocker({ link }).reason}
+        </Text>
+      )}
+      <Button
+        large
+        label={isCurrentPlan ? 'Manage your plan' : purchaseLabel(productId, prices)}
+        {...buttonFor(purchase, restore)}
+      />
+    </>
+  );
+
+  return (
+    <StoreFrame footer={!pricesError && footer}>
+      <ConnectionBanner />
+      {account && <StandingCard account={account} />}
+      {pricesError ? (
+        <PricesError error={pricesError} onRetry={reload} />
+      ) : (
+        <Offers prices={prices} chosenId={productId} disabled={isClosed} onChoose={setWantedId} />
+      )}
+      <FinePrint terms={prices && paymentTerms(productId, prices)} restore={buttonFor(restore, purchase)} />
+    </StoreFrame>
+  );
 }

@@ -4,9 +4,9 @@ import { sql } from './backend.js';
 
 /** Pays at the fake store, and returns the body for verify-purchase. `outcome` may be 'refused' or 'slow'. */
 export async function payAtStore(buyerId, productId, outcome = 'verified') {
-  const period = PRODUCTS[productId]?.period;
+  const period = PRODUCTS[productId].period ?? null;
   const [{ id }] = await sql`select dev_store_buy(
-    gen_random_uuid()::text, ${buyerId}, ${productId}, ${period ? `1 ${period}` : null}, ${outcome}
+    gen_random_uuid()::text, ${buyerId}, ${productId}, ${period}, ${outcome}
   ) as id`;
   return { store: 'fake', transactionId: id };
 }

@@ -16,26 +16,28 @@ create table public.dev_store_orders (
 alter table public.dev_store_orders enable row level security;
 grant update on public.dev_store_orders to service_role;
 
+-- A change leaves the order unfinished, so the device hears of it.
 create function public.dev_store_change(order_id text, change text) returns void
 language sql security definer set search_path = '' as $$
   update public.dev_store_orders set
+    finished = false,
     cycles = cycles + (change = 'renew')::integer,
     period_end = case change when 'renew' then greatest(period_end, now()) + period when 'lapse' then now() end
   where id = order_id;
 $$;
 
--- `outcome` is 'verified', 'slow' or 'refused'. `period` is null for a pack.
-create function public.dev_store_buy(customer text, buyer_id text, product_id text, period interval, outcome text)
+-- `outcome` is 'verified', 'slow' or 'refused'. `period_name` is 'week', 'month' or null.
+create function public.dev_store_buy(customer text, buyer_id text, product_id text, period_name text, outcome text)
 returns text
 language sql security definer set search_path = '' as $$
   -- A new plan replaces the one before.
   select public.dev_store_change(o.id, 'lapse') from public.dev_store_orders o
   where o.customer = dev_store_buy.customer and o.period_end > now()
-    and dev_store_buy.period is not null and outcome <> 'refused';
+    and period_name is not null and outcome <> 'refused';
 
   insert into public.dev_store_orders (customer, buyer_id, product_id, period, period_end, paid_at)
   values (
-    customer, buyer_id, product_id, period, now() + period,
+    customer, buyer_id, product_id, ('1 ' || period_name)::interval, now() + ('1 ' || period_name)::interval,
     case outcome when 'verified' then now() when 'slow' then now() + interval '20 seconds' end
   )
   returning id;
