@@ -55,6 +55,7 @@ create table public.results (
   check ((status in ('failed', 'timed_out')) = (error_code is not null)),
   check ((status = 'running') = (stage is not null))
 );
+create index on public.results (user_id);
 create index on public.results (user_id, accepted_at) where status in ('queued', 'running');
 
 alter table public.tasks enable row level security;

@@ -26,7 +26,7 @@ function faultInSize({ width, height }) {
   return Math.min(width, height) < least ? `${size} Its short side must be at least ${least} px.` : null;
 }
 
-function faultInScans(bytes) {
+export function faultInScans(bytes) {
   const [, ...scans] = Buffer.from(bytes)
     .toString('latin1')
     .split(START_OF_SCAN, MAX_SCANS + 2);

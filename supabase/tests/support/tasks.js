@@ -9,7 +9,7 @@ let usualPhoto;
 
 /** Repeats `check` until it stops throwing, and returns what it gave. */
 export const eventually = (check) =>
-  pRetry(check, { retries: 900, factor: 1, minTimeout: 100, maxRetryTime: 90_000 });
+  pRetry(check, { retries: 300, factor: 1.4, minTimeout: 100, maxTimeout: 500, maxRetryTime: 90_000 });
 
 /** Uploads a photo as the app does, and returns the task id. */
 export async function uploadPhoto(seller, { taskId = randomUUID(), photo } = {}) {
