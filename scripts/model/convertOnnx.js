@@ -42,17 +42,31 @@ export function convertOnnx(bytes, outputName) {
     };
   }
 
+  // No layer is then run only to learn its size.
+  function firstOfSameSize(name) {
+    const node = producers.get(name);
+    return !node || node.opType === 'MaxPool'
+      ? name
+      : firstOfSameSize(node.input.at(node.opType === 'Conv' ? 0 : -1));
+  }
+
   // A Resize's target size is worked out from another tensor's shape, through a chain of small nodes.
   function shapeSource(name) {
     const { opType, input } = producers.get(name);
-    return opType === 'Shape' ? input[0] : shapeSource(input.at(opType === 'Concat' ? -1 : 0));
+    return opType === 'Shape'
+      ? firstOfSameSize(input[0])
+      : shapeSource(input.at(opType === 'Concat' ? -1 : 0));
   }
 
   const plain = (op) => (node) => ({ op, inputs: node.input.map(placeOf) });
   const converters = {
     Conv: (node) => convolution(node, 'linear'),
     Relu: (node) => convolution(producers.get(node.input[0]), 'relu'),
-    Resize: ({ input }) => ({ op: 'resizeLike', inputs: [input[0], shapeSource(input[3])].map(placeOf) }),
+    Resize: ({ input }) => ({
+      op: 'resize',
+      inputs: [placeOf(input[0])],
+      like: placeOf(shapeSource(input[3])),
+    }),
     MaxPool: plain('halve'),
     Concat: plain('concat'),
     Add: plain('add'),

@@ -2,6 +2,10 @@
 import * as tf from 'npm:@tensorflow/tfjs-core@4.22.0';
 import 'npm:@tensorflow/tfjs-backend-wasm@4.22.0';
 
+// A hosted worker has no threads, and allows the backend's synchronous file read only while modules load.
+tf.env().set('WASM_HAS_MULTITHREAD_SUPPORT', false);
+await tf.setBackend('wasm');
+
 const INSTALLED = new URL('../../installed/', import.meta.url);
 const IMAGENET_MEAN = [0.485, 0.456, 0.406];
 const IMAGENET_DEVIATION = [0.229, 0.224, 0.225];
@@ -14,7 +18,8 @@ const OPERATIONS = {
   conv: ([x], { filter, bias, dilation, activation }) =>
     tf.fused.conv2d({ x, filter, bias, activation, strides: 1, pad: 'same', dilations: dilation }),
   halve: ([x]) => tf.maxPool(x, 2, 2, 'same'),
-  resizeLike: ([x, like]) => tf.image.resizeBilinear(x, like.shape.slice(1, 3), false, true),
+  resize: ([x], { like }, tensors) =>
+    tf.image.resizeBilinear(x, tensors.get(like).shape.slice(1, 3), false, true),
   concat: (inputs) => tf.concat(inputs, 3),
   add: ([a, b]) => tf.add(a, b),
   sigmoid: ([x]) => tf.sigmoid(x),
@@ -30,13 +35,12 @@ const wholeInputsOf = (layer) =>
   layer.inputs.flatMap((input) => (input.inStrips ? wholeInputsOf(input) : input));
 
 async function load() {
-  tf.env().set('WASM_HAS_MULTITHREAD_SUPPORT', false);
-  await tf.setBackend('wasm');
   const layers = JSON.parse(await Deno.readTextFile(new URL('u2netp.json', INSTALLED)));
   const weights = new Float32Array((await Deno.readFile(new URL('u2netp.bin', INSTALLED))).buffer);
   const tensorAt = (at, shape) => tf.tensor(weights.subarray(at, at + tf.util.sizeFromShape(shape)), shape);
   for (const layer of layers) {
     layer.inputs = layer.inputs.map((place) => layers[place]);
+    layer.like = layers[layer.like];
     if (layer.op !== 'conv') continue;
     layer.filter = tensorAt(layer.filterAt, layer.shape);
     layer.bias = tensorAt(layer.biasAt, layer.shape.slice(3));
@@ -70,7 +74,7 @@ function runLayers([first, ...rest], input) {
     const inputs = layer.inputs.map((source) => tensors.get(source));
     const run = () =>
       inputs.every(Boolean)
-        ? OPERATIONS[layer.op](inputs, layer)
+        ? OPERATIONS[layer.op](inputs, layer, tensors)
         : runInStrips(layer, tensors, input.shape[1]);
     tensors.set(layer, tf.tidy(run));
     for (const source of wholeInputsOf(layer)) if (source.lastUser === layer) tensors.get(source).dispose();
