@@ -2,9 +2,10 @@
 import { useEffect, useState } from 'react';
 import { SETTINGS } from '../constants/settings';
 import { SettingsMissingScreen } from '../screens/SettingsMissingScreen';
+import { startPurchaseRecovery } from '../stores/purchaseRecovery';
+import { taskToResume } from '../stores/resume';
 import { restoreSavedStores } from '../stores/savedStore';
 import { startSync } from '../stores/sync';
-import { taskToResume } from '../stores/resume';
 import { settingProblems } from '../utils/settingProblems';
 import { RootStack } from './RootStack';
 
@@ -16,6 +17,7 @@ function RestoredApp() {
   }, []);
 
   useEffect(() => (opening ? startSync() : undefined), [opening]);
+  useEffect(() => (opening ? startPurchaseRecovery() : undefined), [opening]);
 
   return opening && <RootStack openTaskId={opening.taskId} />;
 }

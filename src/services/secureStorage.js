@@ -1,5 +1,6 @@
 // The Keychain or Keystore, for values of any length.
 import * as SecureStore from 'expo-secure-store';
+import { oneAtATime } from '../utils/oneAtATime';
 
 // Some iOS releases refuse values over 2 KB. A code point takes at most 4 bytes.
 const PARTS = /.{1,500}/gsu;
@@ -12,14 +13,11 @@ const remove = (key) => SecureStore.deleteItemAsync(key, OPTIONS);
 const partKeysOf = async (key) => JSON.parse((await read(key)) ?? '[]');
 
 // A read must not fall between the parts of a write.
-let lastTurn = Promise.resolve();
+const queue = oneAtATime();
 const inTurn =
   (operation) =>
-  (...args) => {
-    const run = () => operation(...args);
-    lastTurn = lastTurn.then(run, run);
-    return lastTurn;
-  };
+  (...args) =>
+    queue(() => operation(...args));
 
 export const secureStorage = {
   getItem: inTurn(async (key) => {
