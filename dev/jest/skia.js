@@ -16,7 +16,7 @@ async function loadCanvasKit() {
 }
 
 export async function startSkia() {
-  const canvasKit = globalThis.CanvasKit ?? (await loadCanvasKit());
+  const canvasKit = await loadCanvasKit();
 
   // CanvasKit's own surfaces are sRGB. A phone's have no color space, and so convert no colors.
   function MakeSurface(width, height) {

@@ -16,7 +16,7 @@ function SheetContent({ task, result, format, onChooseFormat, onClose }) {
     <>
       <FormatChoices result={result} file={file} chosen={format} onChoose={onChooseFormat} />
       {file.status === 'failed' && <MissingImageNotice file={file} />}
-      <ExportActions task={task} result={result} format={format} file={file} />
+      <ExportActions key={file.name} task={task} result={result} format={format} file={file} />
       {!isPurchaser && <RemoveWatermarkRow onLeave={onClose} />}
     </>
   );

@@ -8,7 +8,7 @@ export function FittedPhoto({ photo, label, children }) {
   const [room, setRoom] = useState(null);
   const size = room && fitInside(photo, room);
   return (
-    <View testID="photo-room" style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+    <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
       {size && (
         <View style={[styles.photo, size]}>
           <StoredImage image={photo} label={label} fit="fill" style={StyleSheet.absoluteFill} />

@@ -9,7 +9,7 @@ const REACH = 1500;
 export function Spotlight({ position }) {
   return (
     <View style={styles.clip}>
-      <Animated.View testID="product-box" style={[styles.box, position]}>
+      <Animated.View style={[styles.box, position]}>
         {[styles.above, styles.below, styles.before, styles.after].map((side, index) => (
           <View key={index} style={[styles.shade, side]} />
         ))}
