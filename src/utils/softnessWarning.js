@@ -1,6 +1,6 @@
 // A product ends up about this long in a marketplace image.
 const PRODUCT_LENGTH = 1750;
-const MAX_SHARP_ENLARGEMENT = 2;
+export const MAX_SHARP_ENLARGEMENT = 2;
 // Even a close shot leaves room around the product.
 const LIKELY_SHARE_OF_PHOTO = 0.8;
 
