@@ -3,7 +3,7 @@
 // the pane's, in fitted widths and heights, so a camera shows the same spot in a pane of any size.
 // Worklets are not hoisted: each stands below those it calls.
 
-export const MAX_ZOOM = 8;
+const MAX_ZOOM = 8;
 export const FITTED = { zoom: 1, x: 0, y: 0 };
 
 const ZOOM_STOPS = [1, 2, 4, MAX_ZOOM];

@@ -23,7 +23,10 @@ export function Pane({ stage, view, picture, rect, style, children }) {
 
   return (
     <View style={[styles.pane, stage.pane, style]}>
-      <Animated.View style={[styles.layer, styles.frame, { width, height }, followCamera, cropToResult]}>
+      <Animated.View
+        testID="pane-content"
+        style={[styles.layer, styles.frame, { width, height }, followCamera, cropToResult]}
+      >
         <View style={[styles.layer, placed(picture, rect)]}>
           <Image
             source={{ uri: picture.uri }}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { color, radius } from '../../constants/tokens';
@@ -20,7 +20,8 @@ const LOOK_ACTIONS = [
 /** The result and, if it could be loaded, the photo, with all that moves them. */
 export function Stage({ stage, before, after, camera: { view, moves, steps }, divider }) {
   const stageRef = useAnimatedRef();
-  const gestures = useStageGestures({ stage, stageRef, camera: moves, divider: divider.moves });
+  const hasDivider = Boolean(before.uri) && !stage.isSideBySide;
+  const gestures = useStageGestures({ stage, stageRef, camera: moves, divider: divider.moves, hasDivider });
   useWheelZoom({ stage, stageRef, camera: moves });
   const keys = onKeys({
     '+': steps.zoomIn,
@@ -48,6 +49,7 @@ export function Stage({ stage, before, after, camera: { view, moves, steps }, di
               </Pane>
             </Curtain>
           )}
+          {!before.uri && !before.hasFailed && <PaneTag label="Loading photo…" side="left" />}
           <ZoomTag view={view} />
         </View>
         <View
@@ -59,14 +61,15 @@ export function Stage({ stage, before, after, camera: { view, moves, steps }, di
           tabIndex={0}
           style={styles.focusArea}
         />
-        {before.uri && !stage.isSideBySide && <Divider width={stage.pane.width} divider={divider} />}
+        {hasDivider && <Divider width={stage.pane.width} divider={divider} />}
       </Animated.View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1 },
+  // On a phone set to a right-to-left language, `left` would otherwise mean right.
+  stage: { flex: 1, ...Platform.select({ native: { direction: 'ltr' } }) },
   pictures: { flex: 1, overflow: 'hidden', borderRadius: radius.card, pointerEvents: 'none' },
   focusArea: {
     position: 'absolute',

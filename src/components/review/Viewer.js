@@ -37,7 +37,13 @@ export function Viewer({ before, after, frame, style }) {
           <StageStandIn after={after} />
         )}
       </View>
-      <ViewerToolbar mode={mode} onModeChange={setMode} camera={camera} canZoom={isShown} />
+      <ViewerToolbar
+        mode={mode}
+        onModeChange={setMode}
+        camera={camera}
+        canZoom={isShown}
+        canCompare={!(isShown && before.hasFailed)}
+      />
     </View>
   );
 }

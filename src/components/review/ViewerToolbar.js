@@ -9,35 +9,35 @@ const MODES = { slider: 'Slider', sideBySide: 'Side by side' };
 const MODE_ICONS = { slider: 'split', sideBySide: 'pair' };
 const LEAST_WIDTH_FOR_WORDS = 360;
 
-const describeZoom = (zoom) =>
-  zoom < 1 ? 'Zoomed out to your whole photo' : `Zoom ${Number(zoom.toFixed(1))}×`;
-
-export function ViewerToolbar({ mode, onModeChange, camera: { steps, restingZoom }, canZoom }) {
+export function ViewerToolbar({ mode, onModeChange, camera: { steps, restingZoom }, canZoom, canCompare }) {
   const { width, fontScale } = useWindowDimensions();
   const fitsWords = Math.min(width, size.column) / fontScale >= LEAST_WIDTH_FOR_WORDS;
+  const spokenZoom = `Zoom ${Number(restingZoom.toFixed(1))}×`;
   const zoomButton = (step) => ({ variant: 'icon', disabled: !canZoom || !step, onPress: step });
 
   return (
     <View style={styles.toolbar}>
-      <Toggle
-        label="Comparison"
-        options={MODES}
-        icons={fitsWords ? undefined : MODE_ICONS}
-        value={mode}
-        onChange={onModeChange}
-        style={styles.modes}
-      />
+      {canCompare && (
+        <Toggle
+          label="Comparison"
+          options={MODES}
+          icons={fitsWords ? undefined : MODE_ICONS}
+          value={mode}
+          onChange={onModeChange}
+          style={styles.modes}
+        />
+      )}
       <Button icon="minus" label="Zoom out" {...zoomButton(steps.zoomOut)} />
       <Button icon="plus" label="Zoom in" {...zoomButton(steps.zoomIn)} />
-      <Announced message={describeZoom(restingZoom)} style={styles.spokenOnly}>
-        <Text>{describeZoom(restingZoom)}</Text>
+      <Announced message={spokenZoom} style={styles.spokenOnly}>
+        <Text>{spokenZoom}</Text>
       </Announced>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  toolbar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: space.sm },
   modes: { flex: 1 },
   spokenOnly: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
 });

@@ -15,18 +15,18 @@ const HOLD_MS = 350;
 // Gesture Handler measures a pinch's focus from the view on phones, but from the page in a browser.
 const IS_FOCUS_FROM_PAGE = Platform.OS === 'web';
 
-function isOnDivider(stage, divider, x) {
+function fromDivider(stage, divider, x) {
   'worklet';
-  return Math.abs(x - divider.current() * stage.pane.width) <= FINGER_REACH;
+  return x - divider.current() * stage.pane.width;
 }
 
-const pinchToZoom = ({ stage, stageRef, camera, pinch, grip }) =>
+const pinchToZoom = ({ stage, stageRef, camera, pinch, drag }) =>
   Gesture.Pinch()
     .withTestId('pinch')
     .onStart(({ focalX, focalY }) => {
       const { pageX, pageY } = IS_FOCUS_FROM_PAGE ? measure(stageRef) : { pageX: 0, pageY: 0 };
       const focus = fromPaneCenter(stage, { x: focalX - pageX, y: focalY - pageY });
-      grip.set(null);
+      drag.set({ kind: 'twoFingers' });
       pinch.set({
         paneCenter: { x: focalX - focus.x, y: focalY - focus.y },
         // Pinching back stops at the fitted result. The whole photo takes a second pinch.
@@ -37,30 +37,34 @@ const pinchToZoom = ({ stage, stageRef, camera, pinch, grip }) =>
       const { paneCenter, leastZoom } = pinch.get();
       const from = camera.current();
       const focus = { x: focalX - paneCenter.x, y: focalY - paneCenter.y };
-      camera.jumpTo(zoomed(stage, from, Math.max(leastZoom, from.zoom * scaleChange), focus));
+      // The change is NaN once the fingers have met.
+      const zoom = Math.max(leastZoom, from.zoom * (scaleChange || 1));
+      camera.jumpTo(zoomed(stage, from, zoom, focus));
     })
     .onEnd(() => camera.rest());
 
-/** `grip` is how far from the divider the finger holds it, or null while the drag pans the pictures. */
-const dragToPanOrSlide = ({ stage, camera, divider, grip, reducesMotion }) =>
+const dragToPanOrSlide = ({ stage, camera, divider, hasDivider, drag, reducesMotion }) =>
   Gesture.Pan()
     .withTestId('drag')
     .minDistance(DRAG_SLOP)
     .averageTouches(true)
     .onBegin(({ x }) => {
-      const slides = !stage.isSideBySide && (camera.current().zoom <= 1 || isOnDivider(stage, divider, x));
-      grip.set(slides ? x - divider.current() * stage.pane.width : null);
+      const grip = fromDivider(stage, divider, x);
+      const slides = hasDivider && (camera.current().zoom <= 1 || Math.abs(grip) <= FINGER_REACH);
+      drag.set({ kind: slides ? 'slide' : 'pan', grip });
     })
     .onChange(({ x, changeX, changeY, numberOfPointers }) => {
-      if (numberOfPointers > 1) grip.set(null);
-      if (grip.get() === null) camera.jumpTo(panned(stage, camera.current(), { x: changeX, y: changeY }));
-      else divider.jumpTo((x - grip.get()) / stage.pane.width);
+      if (numberOfPointers > 1) drag.set({ kind: 'twoFingers' });
+      const { kind, grip } = drag.get();
+      if (kind === 'slide') divider.jumpTo((x - grip) / stage.pane.width);
+      else camera.jumpTo(panned(stage, camera.current(), { x: changeX, y: changeY }));
     })
     .onEnd(({ velocityX, velocityY }) => {
       divider.rest();
       camera.rest();
-      if (grip.get() !== null || reducesMotion || Math.hypot(velocityX, velocityY) < LEAST_FLING_SPEED)
-        return;
+      // After two fingers, the speed is that of the last one to leave.
+      const isFling = drag.get().kind === 'pan' && Math.hypot(velocityX, velocityY) >= LEAST_FLING_SPEED;
+      if (!isFling || reducesMotion) return;
       const fling = { x: velocityX * FLING_SECONDS, y: velocityY * FLING_SECONDS };
       camera.glideTo(panned(stage, camera.current(), fling));
     });
@@ -81,25 +85,20 @@ const holdToPeek = ({ stage, divider }) =>
     .withTestId('hold')
     .minDuration(HOLD_MS)
     .maxDistance(DRAG_SLOP)
-    .onStart(({ x }) => divider.peek(!isOnDivider(stage, divider, x)))
+    .onStart(({ x }) => divider.peek(Math.abs(fromDivider(stage, divider, x)) > FINGER_REACH))
     .onFinalize(() => divider.peek(false));
 
 /** `camera` and `divider` are the `moves` of useCamera and useDivider. */
-export function useStageGestures({ stage, stageRef, camera, divider }) {
+export function useStageGestures({ stage, stageRef, camera, divider, hasDivider }) {
   const pinch = useSharedValue(null);
-  const grip = useSharedValue(null);
+  const drag = useSharedValue({ kind: 'pan' });
   const reducesMotion = useReducedMotion();
 
-  return useMemo(
-    () =>
-      Gesture.Race(
-        doubleTapToZoom({ stage, camera }),
-        Gesture.Simultaneous(
-          dragToPanOrSlide({ stage, camera, divider, grip, reducesMotion }),
-          pinchToZoom({ stage, stageRef, camera, pinch, grip }),
-          holdToPeek({ stage, divider }),
-        ),
-      ),
-    [stage, stageRef, camera, divider, pinch, grip, reducesMotion],
-  );
+  return useMemo(() => {
+    const parts = { stage, stageRef, camera, divider, hasDivider, pinch, drag, reducesMotion };
+    return Gesture.Race(
+      doubleTapToZoom(parts),
+      Gesture.Simultaneous(dragToPanOrSlide(parts), pinchToZoom(parts), holdToPeek(parts)),
+    );
+  }, [stage, stageRef, camera, divider, hasDivider, pinch, drag, reducesMotion]);
 }
