@@ -34,4 +34,8 @@ const phone = (platform) => ({
   },
 });
 
-export default { testTimeout: 120_000, projects: [phone('ios'), phone('android')] };
+export default {
+  testTimeout: 120_000,
+  // Skia draws alike on both, so its slow pixel tests run once.
+  projects: [phone('ios'), { ...phone('android'), testPathIgnorePatterns: ['\\.skia\\.test\\.js$'] }],
+};

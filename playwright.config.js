@@ -1,8 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import { CHROMIUM } from './scripts/lib/chromium.js';
+import { LAUNCH_OPTIONS } from './e2e/support/chromium.js';
 import { TEST_APP_DIR, TEST_APP_PORT } from './scripts/lib/testApp.js';
-
-const QUIET_NETWORK = ['--disable-quic', '--disable-background-networking', '--disable-component-update'];
 
 export default defineConfig({
   outputDir: '.local/test-results',
@@ -22,10 +20,7 @@ export default defineConfig({
     locale: 'en-US',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: CHROMIUM,
-      args: QUIET_NETWORK,
-    },
+    launchOptions: LAUNCH_OPTIONS,
   },
   webServer: {
     command: `npx sirv "${TEST_APP_DIR}" --quiet --host 127.0.0.1 --port ${TEST_APP_PORT}`,

@@ -1,7 +1,6 @@
 // `npm test -- [STAGE...]`: every check, on an empty backend of its own.
 import { join } from 'node:path';
 import which from 'which';
-import { CHROMIUM } from './lib/chromium.js';
 import { appSettings } from './lib/expo.js';
 import { filesUnder } from './lib/filesUnder.js';
 import { testBackend } from './lib/localBackend.js';
@@ -34,7 +33,6 @@ const STAGES = {
   },
   app: async () => run('npx', ['jest', '--maxWorkers=2'], { env: appSettings(await startBackend()) }),
   async browser() {
-    if (!CHROMIUM) throw new Error('Install Chromium, or set PLINTH_CHROMIUM to the path of a Chrome.');
     buildTestApp(await startBackend());
     run('npx', ['playwright', 'test', '--project=e2e']);
   },

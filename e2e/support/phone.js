@@ -42,6 +42,8 @@ export class Phone {
       const path = decodeURIComponent(new URL(route.request().url()).pathname);
       return route.fulfill({ path: join(TEST_APP_DIR, path === '/' ? 'index.html' : path) });
     });
+    // A page served this way has no address, so Chromium no longer counts it as local.
+    await this.page.context().grantPermissions(['local-network-access']);
     await this.page.context().setOffline(true);
   }
 
