@@ -23,10 +23,10 @@ export function localJob(files, { signal = new AbortController().signal, ...fiel
 
 // Resolves to { state, files, steps: [{ name, cpuMs, wallMs }], output, errorCode }. A StepFailure
 // ends the chain with its code; any other error is thrown.
-async function runChain(runStep, inputFiles, { engine = realEngine, beforeStep, ...jobFields }) {
+async function runChain(runStep, inputFiles, { engine = realEngine, beforeStep, stopBefore, ...jobFields }) {
   const chain = { state: {}, files: { ...inputFiles }, steps: [], output: null, errorCode: null };
   let next = 'start';
-  while (next) {
+  while (next && next !== stopBefore) {
     const name = next;
     const job = localJob(chain.files, { ...jobFields, state: chain.state });
     await beforeStep?.(name, job, chain.files);
@@ -48,7 +48,8 @@ async function runChain(runStep, inputFiles, { engine = realEngine, beforeStep, 
   return chain;
 }
 
-// Options: engine, signal, beforeStep(name, job, files), and the job's taskId, attempt and productBox.
+// Options: engine, signal, beforeStep(name, job, files), stopBefore (a step's name), and the job's
+// taskId, attempt and productBox.
 export function runCutout(sourceJpeg, options = {}) {
   return runChain(runCutoutStep, { 'source.jpg': sourceJpeg }, options);
 }

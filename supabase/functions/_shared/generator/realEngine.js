@@ -3,11 +3,17 @@ import { builtInGenerator } from './builtIn/index.js';
 import { finder } from './finder/index.js';
 import { remoteGenerator } from './remote/index.js';
 
-// Marketplace images need exact white, which no generative model gives.
-function generatorFor(background) {
-  const url = Deno.env.get('GENERATOR_URL');
-  if (!url || goalOf(background) !== 'catalog') return builtInGenerator;
-  return remoteGenerator({ url, apiKey: Deno.env.get('GENERATOR_API_KEY') }, builtInGenerator);
+/** `server` is the operator's own model, { url, apiKey }. With no url, every scene is built in. */
+export function engineWith(server) {
+  const catalogGenerator = server.url ? remoteGenerator(server, builtInGenerator) : builtInGenerator;
+  return {
+    finder,
+    // Marketplace images need exact white, which no generative model gives.
+    generatorFor: (background) => (goalOf(background) === 'catalog' ? catalogGenerator : builtInGenerator),
+  };
 }
 
-export const realEngine = { finder, generatorFor };
+export const realEngine = engineWith({
+  url: Deno.env.get('GENERATOR_URL'),
+  apiKey: Deno.env.get('GENERATOR_API_KEY'),
+});

@@ -1,34 +1,49 @@
-// The 5% check: finds the product again in the generator's pixels and compares it with the cut-out.
+// The 5% check: finds the product again in a generator's pixels and compares it with the cut-out.
 import { MAX_AREA_DIFFERENCE } from '../../catalog.js';
 import { decodeJpeg } from '../../imaging/jpeg.js';
+import { maskArea } from '../../imaging/regions.js';
 import { resizeMask } from '../../imaging/resize.js';
+import { shrinkToFit } from '../../imaging/shrinkToFit.js';
 import { readCutout } from '../finder/cutoutFile.js';
 import { StepFailure } from '../stepFailure.js';
-import { alignedViews } from './alignedViews.js';
+import { findChanges } from './changes.js';
+import { productInFrame } from './productInFrame.js';
 
-const NETWORK_SIZE = 128;
-const SAME_COLOR = 24;
+const VIEW_LONG_SIDE = 640;
+const NETWORK_SIZE = 160;
+
+const percent = (share) => `${(100 * share).toFixed(1)}%`;
+
+// The share of the product that the frame leaves out of the image.
+function croppedShare({ image, box }, frame) {
+  let whole = 0;
+  let cropped = 0;
+  for (let y = box.y + 0.5, at = 3; y < box.y + box.height; y++) {
+    const isRowShown = y >= frame.y && y <= frame.y + frame.height;
+    for (let x = box.x + 0.5; x < box.x + box.width; x++, at += 4) {
+      whole += image.data[at];
+      if (!(isRowShown && x >= frame.x && x <= frame.x + frame.width)) cropped += image.data[at];
+    }
+  }
+  return cropped / whole;
+}
 
 export async function checkSubject(job, finder) {
-  const image = await decodeJpeg(await job.read('image.jpg'));
-  const { actual, expected } = alignedViews(image, await readCutout(job), job.state.frame);
+  // The frame is the generator's word, but a false one only makes the comparison fail.
+  const { frame } = job.state;
+  const cutout = await readCutout(job);
+  const actual = shrinkToFit(await decodeJpeg(await job.read('image.jpg')), VIEW_LONG_SIDE);
   const found = resizeMask(await finder.segment(actual, NETWORK_SIZE), actual);
+  const changes = findChanges(actual, productInFrame(cutout, frame, actual), found);
 
-  let area = 0;
-  let changed = 0;
-  for (let pixel = 0; pixel < found.data.length; pixel++) {
-    const at = pixel * 4;
-    const isFound = found.data[pixel] >= 128;
-    if (expected.data[at + 3] < 128) {
-      if (isFound && expected.data[at + 3] === 0) changed++;
-      continue;
-    }
-    area++;
-    const differs = [0, 1, 2].some((c) => Math.abs(actual.data[at + c] - expected.data[at + c]) > SAME_COLOR);
-    if (!isFound && differs) changed++;
+  const shareOf = (set) => maskArea(set, 1) / Math.max(1, maskArea(changes.product, 1));
+  const added = shareOf(changes.added);
+  const removed = shareOf(changes.removed) + croppedShare(cutout, frame);
+  if (added + removed > MAX_AREA_DIFFERENCE) {
+    throw new StepFailure(
+      'subject_changed',
+      `The product gained ${percent(added)} and lost ${percent(removed)}.`,
+    );
   }
-
-  const areaDifference = Math.min(1, changed / area);
-  if (areaDifference > MAX_AREA_DIFFERENCE) throw new StepFailure('subject_changed');
-  return { areaDifference };
+  return { areaDifference: added + removed };
 }

@@ -1,26 +1,15 @@
-import { resizeImage } from '../../imaging/resize.js';
+import { pixelsWhere, shrunk } from './pixelSets.js';
+import { productInFrame } from './productInFrame.js';
 
-const COMPARED_LONG_SIDE = 512;
-
-// The mean absolute difference, 0–255, between the product's opaque pixels in the source and in a result.
-export function pixelDifference(image, { image: product, box }, frame) {
-  const scale = image.width / frame.width;
-  const zoom = Math.min(1, scale, COMPARED_LONG_SIDE / Math.max(box.width, box.height));
-  const size = { width: Math.ceil(box.width * zoom), height: Math.ceil(box.height * zoom) };
-  const expected = resizeImage(product, size).data;
-  const actual = resizeImage(image, size, {
-    x: (box.x - frame.x) * scale,
-    y: (box.y - frame.y) * scale,
-    width: box.width * scale,
-    height: box.height * scale,
-  }).data;
-
+/** The mean absolute difference, 0–255, between the product's opaque pixels in the source and in `image`. */
+export function pixelDifference(image, cutout, frame) {
+  const expected = productInFrame(cutout, frame, image).data;
+  const opaque = shrunk(pixelsWhere(image, (pixel) => expected[pixel * 4 + 3] === 255)).data;
   let total = 0;
   let count = 0;
-  for (let at = 0; at < expected.length; at += 4) {
-    if (expected[at + 3] < 255) continue;
-    for (let channel = at; channel < at + 3; channel++)
-      total += Math.abs(actual[channel] - expected[channel]);
+  for (let pixel = 0; pixel < opaque.length; pixel++) {
+    if (!opaque[pixel]) continue;
+    for (let at = pixel * 4; at < pixel * 4 + 3; at++) total += Math.abs(image.data[at] - expected[at]);
     count += 3;
   }
   return count ? total / count : 0;

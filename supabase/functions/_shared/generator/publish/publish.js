@@ -1,7 +1,7 @@
 // The last step: makes the files that a result hands out, and the measurements that Review shows.
 import { goalOf } from '../../catalog.js';
 import { decodeJpeg, encodeJpeg } from '../../imaging/jpeg.js';
-import { resizeImage } from '../../imaging/resize.js';
+import { shrinkToFit } from '../../imaging/shrinkToFit.js';
 import { pixelDifference } from '../fidelity/pixelDifference.js';
 import { readCutout } from '../finder/cutoutFile.js';
 import { medianBorderColor, whiteBorderShare } from './border.js';
@@ -11,19 +11,12 @@ const PREVIEW_QUALITY = 90;
 const THUMBNAIL_QUALITY = 82;
 const THUMBNAIL_LONG_SIDE = 600;
 
-function thumbnailOf(image) {
-  const scale = Math.min(1, THUMBNAIL_LONG_SIDE / Math.max(image.width, image.height));
-  return resizeImage(image, {
-    width: Math.round(image.width * scale),
-    height: Math.round(image.height * scale),
-  });
-}
-
 export async function publish(job) {
   const { frame, areaDifference } = job.state;
   const { items, touchesEdge, confidence } = job.cutout;
   const clean = await job.read('image.jpg');
   const image = await decodeJpeg(clean);
+  const thumbnail = shrinkToFit(image, THUMBNAIL_LONG_SIDE);
   const cutout = await readCutout(job);
   const { width, height } = image;
   const isOnWhite = goalOf(job.background) === 'marketplace';
@@ -31,7 +24,7 @@ export async function publish(job) {
   const edgeColor = isOnWhite ? '#ffffff' : medianBorderColor(image);
   const checks = {
     areaDifference,
-    pixelDifference: pixelDifference(image, cutout, frame),
+    pixelDifference: pixelDifference(thumbnail, cutout, frame),
     borderWhite: isOnWhite ? whiteBorderShare(image) : null,
     fill: Math.max(cutout.box.width / frame.width, cutout.box.height / frame.height),
     items,
@@ -40,7 +33,6 @@ export async function publish(job) {
     confidence,
   };
 
-  const thumbnail = thumbnailOf(image);
   const cleanThumbnail = await encodeJpeg(thumbnail, { quality: THUMBNAIL_QUALITY });
   drawWatermark(thumbnail);
   const previewThumbnail = await encodeJpeg(thumbnail, { quality: THUMBNAIL_QUALITY });

@@ -5,6 +5,7 @@ import { imageMeta } from 'npm:image-meta@0.3.1';
 import { decodeJpeg } from '../../imaging/jpeg.js';
 import { alphaOf } from '../../imaging/pixels.js';
 import { maskArea } from '../../imaging/regions.js';
+import { faultInScans } from '../../photoCheck.js';
 import { StepFailure } from '../stepFailure.js';
 
 const DECODERS = { png: decodePng, jpg: decodeJpeg };
@@ -28,6 +29,8 @@ async function decodeImage(bytes, shape) {
   if (Math.abs(height - (width * shape.height) / shape.width) > SHAPE_TOLERANCE) {
     throw new Error(`It is ${width}×${height}, which is not the shape asked for.`);
   }
+  const fault = type === 'jpg' && faultInScans(bytes);
+  if (fault) throw new Error(fault);
   const { data } = await DECODERS[type](bytes);
   const image = { data, width, height };
   if (maskArea(alphaOf(image), 255) < width * height) throw new Error('It has transparent pixels.');
