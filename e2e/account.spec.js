@@ -78,7 +78,7 @@ test('deleting removes the account everywhere, and Restore then grants nothing t
   expect(origins[0].indexedDB.flatMap(({ stores }) => stores).flatMap(({ records }) => records)).toEqual([]);
 
   await openFromAccount(phone, 'Get credits');
-  await expect(phone.text('Free')).toBeVisible();
+  await expect(phone.text('Free account')).toBeVisible();
   await phone.button('Restore').click();
   await expect(phone.text('Monthly plan')).toBeVisible();
   expect(await phone.ledger()).toEqual([3]);

@@ -92,7 +92,7 @@ test('a taken address asks which account to keep, and merges nothing', async ({ 
 
   await proveAddress(phone, other.address);
   await expect(page.getByText('You leave this device’s 2 credits and History behind')).toBeVisible();
-  await expect(phone.text('10 credits · Free')).toBeVisible();
+  await expect(page.getByRole('radio', { name: '10 credits' })).toBeVisible();
   await inspect(page, 'link-choice');
   await page.getByRole('radio', { name: 'This device’s account' }).click();
   await phone.button('Keep this account').click();

@@ -1,15 +1,14 @@
 import { useEffect, useState } from 'react';
 import { PRODUCTS } from '../../supabase/functions/_shared/catalog.js';
 import { ConnectionBanner } from '../components/ConnectionBanner';
-import { FinePrint } from '../components/store/FinePrint';
 import { Offers } from '../components/store/Offers';
 import { PricesError } from '../components/store/PricesError';
+import { PurchaseBar } from '../components/store/PurchaseBar';
 import { StandingCard } from '../components/store/StandingCard';
 import { StoreFrame } from '../components/store/StoreFrame';
+import { StoreLinks } from '../components/store/StoreLinks';
 import { usePrices } from '../components/store/usePrices';
-import { Button } from '../components/ui/Button';
 import { Notice } from '../components/ui/Notice';
-import { Text } from '../components/ui/Text';
 import { useAction } from '../components/ui/useAction';
 import { useAccount } from '../stores/account';
 import { useLink } from '../stores/connection';
@@ -49,13 +48,8 @@ export function StoreScreen() {
     <>
       {news && <Notice {...describePurchaseNews(news)} />}
       {error && <Notice tone="danger" message={error.message} />}
-      {link !== 'ready' && (
-        <Text ink="onDarkMuted" centered>
-          {spendBlocker({ link }).reason}
-        </Text>
-      )}
-      <Button
-        large
+      <PurchaseBar
+        note={link === 'ready' ? paymentTerms(productId, prices) : spendBlocker({ link }).reason}
         label={isCurrentPlan ? 'Manage your plan' : purchaseLabel(productId, prices)}
         {...buttonFor(purchase, restore)}
       />
@@ -71,7 +65,7 @@ export function StoreScreen() {
       ) : (
         <Offers prices={prices} chosenId={productId} disabled={isClosed} onChoose={setWantedId} />
       )}
-      <FinePrint terms={prices && paymentTerms(productId, prices)} restore={buttonFor(restore, purchase)} />
+      <StoreLinks restore={buttonFor(restore, purchase)} />
     </StoreFrame>
   );
 }

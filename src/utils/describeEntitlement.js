@@ -1,6 +1,6 @@
 import { formatDay } from './wording';
 
-const TITLES = { none: 'Free', weekly: 'Weekly plan', monthly: 'Monthly plan', pack: 'Credit pack' };
+const TITLES = { none: 'Free account', weekly: 'Weekly plan', monthly: 'Monthly plan', pack: 'Credit pack' };
 
 export function describeEntitlement({ entitlement, periodEnd }) {
   const clean = periodEnd ? `No watermark · paid until ${formatDay(periodEnd)}` : 'No watermark';

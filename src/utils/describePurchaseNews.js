@@ -12,7 +12,7 @@ const NOTICES = {
     title: 'Purchases restored',
     message: credits > 0 ? `${added(credits)}.` : 'Their credits had already been added.',
   }),
-  refused: ({ message }) => ({ tone: 'danger', title: 'Purchase not confirmed', message }),
+  refused: ({ message }) => ({ tone: 'danger', title: 'No credits added', message }),
   canceled: () => ({ tone: 'neutral', title: 'Purchase canceled', message: 'You were not charged.' }),
   pending: () => ({
     icon: 'clock',

@@ -18,9 +18,10 @@ export function purchaseLabel(productId, prices) {
 }
 
 export function paymentTerms(productId, prices) {
+  if (!prices) return 'Loading prices…';
   const { name, period } = PRODUCTS[productId];
   const price = priceLine(productId, prices);
   return period
     ? `${name} renews automatically at ${price}, charged to your store account, until you cancel it there at least 24 hours before a renewal.`
-    : `One payment of ${price}, charged to your store account. Nothing renews.`;
+    : `One payment of ${price}. Nothing renews.`;
 }

@@ -37,7 +37,7 @@ export function FakeStoreSheet() {
       </Group>
       <Button large label={main.label} onPress={answerWith(main.answer)} />
       <Text variant="caption" ink="textMuted" centered>
-        This store is for development, and charges no money.
+        For development. No money is charged.
       </Text>
       <Section label="Other outcomes">
         <Group>

@@ -5,6 +5,8 @@ import { ConnectionBanner } from '../ConnectionBanner';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
+const WideButton = (props) => <Button style={{ flexGrow: 1 }} {...props} />;
+
 /** What stands between the device and its account, with the ways on. */
 export function AccountNotice({ isDeleting, onDelete, onStartOver }) {
   const navigation = useNavigation();
@@ -22,8 +24,8 @@ export function AccountNotice({ isDeleting, onDelete, onStartOver }) {
             : 'Some of your tasks may already be gone.'
         }
       >
-        <Button label="Finish deleting" onPress={onDelete} />
-        {!isSignedOut && <Button variant="outline" label="Keep account" onPress={keepAccount} />}
+        <WideButton label="Finish deleting" onPress={onDelete} />
+        {!isSignedOut && <WideButton variant="outline" label="Keep account" onPress={keepAccount} />}
       </Notice>
     );
   }
@@ -35,11 +37,11 @@ export function AccountNotice({ isDeleting, onDelete, onStartOver }) {
       title="Signed out"
       message="This device’s sign-in has ended, or its account was deleted on another device."
     >
-      <Button
+      <WideButton
         label="Sign in by e-mail"
         onPress={() => navigation.navigate('LinkEmail', { purpose: 'signIn' })}
       />
-      <Button variant="outline" label="Start a new account" onPress={onStartOver} />
+      <WideButton variant="outline" label="Start a new account" onPress={onStartOver} />
     </Notice>
   );
 }

@@ -13,10 +13,10 @@ import { Text } from '../ui/Text';
 import { useAction } from '../ui/useAction';
 
 function AccountChoice({ account, icon, title, ...props }) {
-  const detail = `${counted(account.creditBalance, 'credit')} · ${describeEntitlement(account).title}`;
+  const holdings = `${counted(account.creditBalance, 'credit')} · ${describeEntitlement(account).title}`;
   return (
     <ChoiceCard {...props}>
-      <Row icon={icon} title={title} detail={detail} />
+      <Row icon={icon} title={title} detail={`${account.email ?? 'No e-mail linked'}\n${holdings}`} />
     </ChoiceCard>
   );
 }
@@ -45,7 +45,7 @@ export function ChoiceStep({ own, other, onStay, onJoin }) {
         <AccountChoice
           account={other}
           icon="mail"
-          title={other.email}
+          title="The other account"
           chosen={joins}
           onPress={() => setJoins(true)}
         />

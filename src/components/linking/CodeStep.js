@@ -45,8 +45,14 @@ export function CodeStep({ title, sent: { email, purpose }, onCode }) {
         <Text ink="textMuted">{whereSent}</Text>
       </Announced>
       <View style={styles.otherWays}>
-        <Button variant="outline" label="Send a new code" busy={resend.isBusy} onPress={resend.run} />
-        <Button variant="ghost" label="Change address" onPress={forgetCode} />
+        <Button
+          variant="outline"
+          label="Send a new code"
+          busy={resend.isBusy}
+          onPress={resend.run}
+          style={styles.otherWay}
+        />
+        <Button variant="outline" label="Change address" onPress={forgetCode} style={styles.otherWay} />
       </View>
     </Screen>
   );
@@ -55,4 +61,5 @@ export function CodeStep({ title, sent: { email, purpose }, onCode }) {
 const styles = StyleSheet.create({
   code: { fontFamily: font.semibold, fontSize: 22, letterSpacing: 6 },
   otherWays: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  otherWay: { flexGrow: 1 },
 });

@@ -1,10 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { color, space, type } from '../../constants/tokens';
 import { ChoiceCard } from '../ui/ChoiceCard';
 import { Placeholder } from '../ui/Placeholder';
 import { Text } from '../ui/Text';
 
+const NARROW_PHONE = 360;
+
 export function OfferCard({ product: { name, credits, period }, price, chosen, ...props }) {
+  const isNarrow = useWindowDimensions().width < NARROW_PHONE;
   const [ink, mutedInk] = chosen ? ['text', 'textMuted'] : ['onDark', 'onDarkMuted'];
   return (
     <ChoiceCard chosen={chosen} style={[styles.card, chosen && styles.chosen]} {...props}>
@@ -13,7 +16,7 @@ export function OfferCard({ product: { name, credits, period }, price, chosen, .
           {name}
         </Text>
       )}
-      <Text variant="hero" ink={ink} maxFontSizeMultiplier={1}>
+      <Text variant="hero" ink={ink} maxFontSizeMultiplier={1} style={isNarrow && styles.smallerNumber}>
         {credits}
       </Text>
       <Text ink={mutedInk} centered>
@@ -40,6 +43,7 @@ const styles = StyleSheet.create({
     backgroundColor: color.glass,
   },
   chosen: { backgroundColor: color.page },
+  smallerNumber: { fontSize: 38, lineHeight: 44 },
   rule: { alignSelf: 'stretch', height: 1, margin: space.md, backgroundColor: color.glassBorder },
   ruleOnLight: { backgroundColor: color.border },
   missingPrice: { width: 52, height: type.headline.lineHeight },

@@ -29,14 +29,10 @@ function withCredits({ id, productId, quantity = 1, periodEnd, isRefunded = fals
  */
 export function verifiedPayments(purchase, { acceptsSandbox }) {
   if (!purchase) {
-    throw new Refusal(
-      422,
-      'purchase_refused',
-      'The store did not confirm this purchase, so no credits were added.',
-    );
+    throw new Refusal(422, 'purchase_refused', 'The store did not confirm this purchase.');
   }
   if (purchase.isSandbox && !acceptsSandbox) {
-    throw new Refusal(422, 'sandbox_purchase', 'This was a test purchase, so no credits were added.');
+    throw new Refusal(422, 'sandbox_purchase', 'This was a test purchase, which Plinth does not accept.');
   }
   if (purchase.isPending) {
     throw new Refusal(409, 'purchase_pending', 'The store is still waiting for the payment.');
