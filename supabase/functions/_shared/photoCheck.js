@@ -1,4 +1,3 @@
-import { Buffer } from 'node:buffer';
 import { imageMeta } from 'npm:image-meta@0.3.1';
 import { PHOTO_LIMITS } from './catalog.js';
 
@@ -6,8 +5,8 @@ const { minShortSide, sourceLongSide } = PHOTO_LIMITS;
 const MIN_PANORAMA_SHORT_SIDE = 16;
 // Encoders write about ten. Each costs the decoder a pass over the whole image.
 const MAX_SCANS = 100;
-const START_OF_SCAN = '\xff\xda';
-const END_OF_IMAGE = '\xff\xd9';
+const START_OF_SCAN = 0xda;
+const END_OF_IMAGE = 0xd9;
 
 function headerOf(bytes) {
   try {
@@ -26,13 +25,19 @@ function faultInSize({ width, height }) {
   return Math.min(width, height) < least ? `${size} Its short side must be at least ${least} px.` : null;
 }
 
+// After 0xff, anything else is padding, an escaped data byte or a restart mark.
+const opensSegment = (marker) => marker >= 0xc0 && marker < 0xff && (marker < 0xd0 || marker > END_OF_IMAGE);
+
+/** Walks a JPEG's markers. The decoder would silently fill the rest of a cut-off file with gray. */
 export function faultInScans(bytes) {
-  const [, ...scans] = Buffer.from(bytes)
-    .toString('latin1')
-    .split(START_OF_SCAN, MAX_SCANS + 2);
-  if (scans.length > MAX_SCANS) return `The JPEG has over ${MAX_SCANS} scans.`;
-  // The decoder would silently fill the rest with gray.
-  return scans.at(-1)?.includes(END_OF_IMAGE) ? null : 'The photo is cut off.';
+  let scans = 0;
+  for (let at = 0; at !== -1; at = bytes.indexOf(0xff, at + 1)) {
+    const marker = bytes[at + 1];
+    if (marker === END_OF_IMAGE) return null;
+    if (marker === START_OF_SCAN && ++scans > MAX_SCANS) return `The JPEG has over ${MAX_SCANS} scans.`;
+    if (opensSegment(marker)) at += 1 + ((bytes[at + 2] << 8) | bytes[at + 3]);
+  }
+  return 'The photo is cut off.';
 }
 
 /** Says, without decoding, why these bytes cannot be a task's photo. Null if they can. */

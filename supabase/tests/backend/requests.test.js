@@ -79,7 +79,8 @@ test('create-task judges an upload by its bytes, and discards a bad one free of 
   // No oversized file is sent: refusing one mid-stream can crash the gateway of the Docker-free local build.
   assert.equal((await dataOf(serverClient.storage.getBucket('sources'))).file_size_limit, 10_000_000);
 
-  const panorama = await drawPhoto({ width: 2048, height: 300, progressive: true });
+  // Phones append video and depth data, which can hold any bytes.
+  const panorama = Buffer.concat([await drawPhoto({ width: 2048, height: 300, progressive: true }), scan]);
   assert.equal((await finishedTask(seller, ['wood'], { photo: panorama })).results[0].status, 'done');
 });
 
