@@ -2,15 +2,20 @@
 import { remove } from './storage.js';
 import { rpc } from './supabase.js';
 
+// About 50,000 files. The next request carries on from there.
+const MAX_BATCHES = 100;
+
 /** Sweeps one task's folder, or all of a seller's if there is no `taskId`. */
 export async function sweep({ userId, taskId }) {
-  const strays = await rpc('find_stray_files', { user_id: userId, task_id: taskId });
-  if (strays.length === 0) return;
-  for (const [bucket, files] of Map.groupBy(strays, (file) => file.bucket)) {
-    const keys = files.map(({ key }) => key);
-    await remove(bucket, keys);
+  for (let batch = 0; batch < MAX_BATCHES; batch++) {
+    const strays = await rpc('find_stray_files', { user_id: userId, task_id: taskId });
+    if (strays.length === 0) return;
+    for (const [bucket, files] of Map.groupBy(strays, (file) => file.bucket)) {
+      const keys = files.map(({ key }) => key);
+      await remove(bucket, keys);
+    }
   }
-  await sweep({ userId, taskId });
+  throw new Error(`Files of ${userId} are still left after ${MAX_BATCHES} batches.`);
 }
 
 /** Takes a scheduler's place: each new task or deletion tidies a few folders that anyone left behind. */
