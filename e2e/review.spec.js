@@ -1,4 +1,5 @@
 import { sql } from '../supabase/tests/support/index.js';
+import { deviceFiles } from './support/deviceFiles.js';
 import { inspect } from './support/inspect.js';
 import { breakCall, drop } from './support/network.js';
 import { checklistBox, rejectResult, tickChecklist } from './support/review.js';
@@ -67,9 +68,17 @@ test('pictures that are slow, fail or are out of reach say so, and come back', a
   await expect(page.getByText('This result isn’t saved on this device.')).toBeVisible();
   await inspect(page, 'review-offline');
 
+  // It ends as a JPEG does, so only decoding shows the damage.
+  const damaged = { body: Buffer.from([0, 0xff, 0xd9]), headers: { 'access-control-allow-origin': '*' } };
+  const download = await breakCall(page, /\/previews\/.*\?token=/, (route) => route.fulfill(damaged));
   result.mend();
   await phone.goOnline();
-  await expect(page.getByTestId('stage')).toBeVisible();
+  await expect.poll(() => deviceFiles(page)).toHaveLength(1);
+
+  download.mend();
+  await expect(phone.text('This result didn’t load.')).toBeVisible();
+  await page.getByTestId('viewer').getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByTestId('stage').locator('img')).toHaveJSProperty('naturalWidth', 2000);
   await expect(page.getByText('Your photo didn’t load')).toBeVisible();
   await expect(page.getByRole('slider')).toHaveCount(0);
   await inspect(page, 'review-no-photo');

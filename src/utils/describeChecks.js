@@ -1,10 +1,10 @@
 // The server's measurements of a result, in plain words. docs/review.md explains each limit.
 import { MAX_AREA_DIFFERENCE } from '../../supabase/functions/_shared/catalog.js';
+import { MAX_SHARP_ENLARGEMENT } from './softnessWarning';
 
 const LEAST_CONFIDENCE = 0.8;
 const MOST_AREA_DIFFERENCE = 0.03;
 const MOST_PIXEL_DIFFERENCE = 4;
-const MOST_ENLARGEMENT = 2;
 const LEAST_MARKETPLACE_FILL = 0.85;
 
 const rounded = (value) => Number(value.toFixed(1));
@@ -32,11 +32,11 @@ const itemCount = ({ items }) =>
     : pass('One item was kept', 'Items that touch count as one.');
 
 function area({ areaDifference }) {
-  const measured = `Found again in the result, its area differs by ${percent(areaDifference)}.`;
+  const measured = `Found again in the result, the product’s area differs from the cut-out by ${percent(areaDifference)}.`;
   return areaDifference > MOST_AREA_DIFFERENCE
-    ? warn('The product’s outline may have changed', `${measured} Compare the shape closely.`)
+    ? warn('The background may have changed the outline', `${measured} Compare the shape closely.`)
     : pass(
-        'The product kept its outline',
+        'The background left the outline alone',
         `${measured} Over ${percent(MAX_AREA_DIFFERENCE)} is never delivered.`,
       );
 }
@@ -44,13 +44,13 @@ function area({ areaDifference }) {
 function pixels({ pixelDifference }) {
   const measured = `Inside the outline, pixels differ from your photo by ${percent(pixelDifference / 255)} on average.`;
   return pixelDifference > MOST_PIXEL_DIFFERENCE
-    ? warn('Color or detail may have shifted', measured)
-    : pass('Color and detail match your photo', measured);
+    ? warn('Colors may have shifted', measured)
+    : pass('Colors match your photo', measured);
 }
 
 function sharpness({ enlargement }) {
   const times = rounded(enlargement);
-  if (enlargement > MOST_ENLARGEMENT) {
+  if (enlargement > MAX_SHARP_ENLARGEMENT) {
     return warn('The product may look soft', `It was enlarged ${times}×. A closer photo is sharper.`);
   }
   return pass(
