@@ -12,7 +12,7 @@ const REFUSALS = {
   validation_failed: BAD_ADDRESS,
   otp_disabled: 'No Plinth account is linked to this address.',
   otp_expired: 'That code is wrong or has expired. Check it, or send a new one.',
-  over_email_send_rate_limit: 'A code was sent a moment ago. Wait a minute before asking for another.',
+  over_email_send_rate_limit: 'Another code can’t be sent just yet. Wait a minute, then try again.',
   over_request_rate_limit: 'Too many tries. Wait a few minutes, then try again.',
 };
 
