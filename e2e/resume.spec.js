@@ -3,6 +3,7 @@ import { ageTask, sql, storedFiles } from '../supabase/tests/support/index.js';
 import { inspect } from './support/inspect.js';
 import { answer, breakCall, CALLS, drop, hang, loseReply, watchCall } from './support/network.js';
 import { expect, test } from './support/test.js';
+import { setVisibility } from './support/visibility.js';
 
 const BOTH = ['white_studio', 'soft_shadow'];
 const QUIET_MS = 3000;
@@ -116,11 +117,6 @@ test('with no product found, all is refunded and the seller can start again', as
 });
 
 test('polling runs only while a task is unfinished and the app is in front', async ({ phone, page }) => {
-  const setVisibility = (value) =>
-    page.evaluate((state) => {
-      Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }, value);
   const polls = await watchCall(page, CALLS.poll);
   async function expectNoPolls() {
     await page.waitForTimeout(500);
@@ -132,11 +128,11 @@ test('polling runs only while a task is unfinished and the app is in front', asy
   await phone.plan({ wood: { hold: true } });
   await phone.generate(['wood']);
   await called(polls, 3);
-  await setVisibility('hidden');
+  await setVisibility(page, 'hidden');
   await expectNoPolls();
 
   await phone.plan({});
-  await setVisibility('visible');
+  await setVisibility(page, 'visible');
   await phone.expectState('wood', 'Done');
   await expectNoPolls();
 });

@@ -59,6 +59,8 @@ export function localBackend({ port, fakes }) {
     if (empty) supabase('db', 'reset');
     const backend = describe();
     await waitForFunctions(backend.url);
+    // The Docker-free build sets its data API up on the first request, and fails if two come at once.
+    await fetch(`${backend.url}/rest/v1/profiles?limit=0`, { headers: { apikey: backend.serviceKey } });
     return backend;
   }
 

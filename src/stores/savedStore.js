@@ -20,5 +20,9 @@ export function createSavedStore(name, initialState, options) {
 
 export const restoreSavedStores = () => Promise.all(savedStores.map((store) => store.persist.rehydrate()));
 
-export const resetSavedStores = () =>
-  Promise.all(savedStores.map((store) => store.setState(store.getInitialState(), true)));
+const reset = (store) => store.setState(store.getInitialState(), true);
+
+export async function resetSavedStores({ last }) {
+  await Promise.all(savedStores.filter((store) => store !== last).map(reset));
+  await reset(last);
+}
