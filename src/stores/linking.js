@@ -2,7 +2,7 @@
 import { linkByCode, sendLinkCode, sendSignInCode, visitByCode } from '../services/emailCodes';
 import { changeCredentials } from '../services/session';
 import { parseCode, parseEmail } from '../utils/emailInput';
-import { setAccount, useAccount } from './account';
+import { useAccount } from './account';
 import { changeOnServer } from './freshness';
 import { createSavedStore } from './savedStore';
 import { switchAccount, syncNow } from './sync';
@@ -35,8 +35,9 @@ export async function sendCode(wantedPurpose) {
 
 export async function confirmLink(typedCode) {
   const { email } = useLinking.getState().sent;
-  await changeOnServer(() => linkByCode(email, parseCode(typedCode)));
-  setAccount({ ...useAccount.getState().account, email, deviceAccount: false });
+  const code = parseCode(typedCode);
+  // A link that seems to fail may only have lost its reply, so the account is read again either way.
+  await changeOnServer(() => linkByCode(email, code)).finally(syncNow);
 }
 
 /** Resolves to the `{ account, credentials }` behind the address. The device stays with its own for now. */
