@@ -13,6 +13,8 @@ import { HistorySkeleton } from './HistorySkeleton';
 
 // Left on, a new task would arrive out of sight above the first row.
 const SHOW_NEW_ROWS = { disabled: true };
+// The default on phones. A browser's is twice that, which slows opening.
+const DRAW_AHEAD = 250;
 
 const idOf = (task) => task.id;
 
@@ -70,6 +72,7 @@ export function TaskList({ tasks, questionedId, ...row }) {
       ListHeaderComponent={Top}
       ListFooterComponent={Bottom}
       maintainVisibleContentPosition={SHOW_NEW_ROWS}
+      drawDistance={DRAW_AHEAD}
       refreshing={refresh.isBusy}
       onRefresh={refresh.run}
       onEndReached={onEndReached}

@@ -25,7 +25,7 @@ export function Pane({ stage, view, picture, rect, style, children }) {
     <View style={[styles.pane, stage.pane, style]}>
       <Animated.View
         testID="pane-content"
-        style={[styles.layer, styles.frame, { width, height }, followCamera, cropToResult]}
+        style={[styles.layer, { width, height }, followCamera, cropToResult]}
       >
         <View style={[styles.layer, placed(picture, rect)]}>
           <Image
@@ -51,5 +51,4 @@ export function Pane({ stage, view, picture, rect, style, children }) {
 const styles = StyleSheet.create({
   pane: { position: 'absolute', overflow: 'hidden', backgroundColor: color.surfaceStrong },
   layer: { position: 'absolute', top: 0, left: 0, transformOrigin: 'left top' },
-  frame: { backgroundColor: color.border },
 });
