@@ -33,21 +33,25 @@ const files = await listFiles();
 
 const newSourceKey = ({ id }) => `${id}/${randomUUID()}/source.jpg`;
 
-async function canRead(caller, { bucket, key }) {
+async function waysToReach(caller, { bucket, key }) {
   const storage = caller.client.storage.from(bucket);
-  const attempts = [
-    () => storage.download(key),
-    () => storage.createSignedUrl(key, 60),
-    () => storage.copy(key, newSourceKey(caller), { destinationBucket: 'sources' }),
-  ];
-  for (const attempt of attempts) if (!(await attempt()).error) return true;
-  const { data: listed } = await storage.list(key.slice(0, key.lastIndexOf('/')));
-  return listed?.length > 0 || (await fetch(storage.getPublicUrl(key).data.publicUrl)).ok;
+  const copyKey = newSourceKey(caller);
+  const works = {
+    download: !(await storage.download(key)).error,
+    sign: !(await storage.createSignedUrl(key, 60)).error,
+    copy: !(await storage.copy(key, copyKey, { destinationBucket: 'sources' })).error,
+    list: (await storage.list(key.slice(0, key.lastIndexOf('/')))).data?.length > 0,
+    publicUrl: (await fetch(storage.getPublicUrl(key).data.publicUrl)).ok,
+  };
+  // Copies count as unclaimed uploads, and their limit must not be what refuses a later one.
+  if (works.copy) await caller.call('delete-task', { taskId: copyKey.split('/')[1] });
+  return Object.keys(works).filter((way) => works[way]);
 }
 
 async function assertReadsOnly(caller, buckets) {
   for (const file of files) {
-    assert.equal(await canRead(caller, file), buckets.includes(file.bucket), `${file.bucket}/${file.key}`);
+    const allowed = buckets.includes(file.bucket) ? ['download', 'sign', 'copy', 'list'] : [];
+    assert.deepEqual(await waysToReach(caller, file), allowed, `${file.bucket}/${file.key}`);
   }
 }
 
