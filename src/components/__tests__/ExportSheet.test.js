@@ -34,7 +34,7 @@ beforeEach(async () => {
   useOutbox.setState({ entries: [] });
   await saveImage(resultImage(RESULT, false), PREVIEW);
   render(<ExportSheet visible task={TASK} result={RESULT} />, { wrapper: NavigationContainer });
-  await screen.findAllByText('A JPEG with the watermark', {}, PATIENTLY);
+  await shown(/A watermarked JPEG/);
 });
 
 test('Save to Photos asks for add-only access, saves the file and records it', async () => {

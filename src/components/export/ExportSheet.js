@@ -16,8 +16,15 @@ function SheetContent({ task, result, format, onChooseFormat, onClose }) {
     <>
       <FormatChoices result={result} file={file} chosen={format} onChoose={onChooseFormat} />
       {file.status === 'failed' && <MissingImageNotice file={file} />}
-      <ExportActions key={file.name} task={task} result={result} format={format} file={file} />
       {!isPurchaser && <RemoveWatermarkRow onLeave={onClose} />}
+      <ExportActions
+        key={file.name}
+        task={task}
+        result={result}
+        format={format}
+        file={file}
+        isStandIn={isPurchaser && file.status === 'failed' && file.watermarked}
+      />
     </>
   );
 }

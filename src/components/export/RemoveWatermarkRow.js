@@ -14,10 +14,9 @@ export function RemoveWatermarkRow({ onLeave }) {
     <Group>
       <Row
         icon="sparkle"
-        tone="warning"
         title="Remove watermark"
         aria-label="Remove watermark"
-        detail="Any plan or pack clears it, from this image too."
+        detail="With any plan or pack"
         onPress={openStore}
       />
     </Group>
