@@ -1,26 +1,15 @@
 // What the device has saved of the next task.
+import { expect } from '@playwright/test';
+import { readDeviceFile } from './deviceFiles.js';
 
 export const savedDraft = (page) =>
   page.evaluate(() => JSON.parse(localStorage.getItem('plinth.draft'))?.state);
 
-async function readAsDataUrl(name) {
-  const settled = (request, event) =>
-    new Promise((resolve) => (request[event] = () => resolve(request.result)));
-  const database = await settled(indexedDB.open('plinth-images-v1'), 'onsuccess');
-  const file = await settled(database.transaction('files').objectStore('files').get(name), 'onsuccess');
-  const reader = new FileReader();
-  reader.readAsDataURL(file);
-  return settled(reader, 'onload');
-}
-
 /** Picks `buffer`, always under a .jpg name, and returns the JPEG that the app made of it. */
 export async function prepareInApp(phone, buffer) {
-  const earlierName = (await savedDraft(phone.page))?.photo?.name;
+  const photoName = async () => (await savedDraft(phone.page))?.photo?.name;
+  const earlier = await photoName();
   await phone.pickPhoto({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
-  const newName = await phone.page.waitForFunction((earlier) => {
-    const name = JSON.parse(localStorage.getItem('plinth.draft'))?.state.photo?.name;
-    return name !== earlier && name;
-  }, earlierName);
-  const dataUrl = await phone.page.evaluate(readAsDataUrl, newName);
-  return Buffer.from(dataUrl.split(',')[1], 'base64');
+  await expect.poll(photoName, { intervals: [50], timeout: 60_000 }).not.toBe(earlier);
+  return readDeviceFile(phone.page, await photoName());
 }

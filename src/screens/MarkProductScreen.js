@@ -13,13 +13,13 @@ function adviceFor(photo, productBox) {
   if (!productBox) {
     return {
       icon: 'mark',
-      message: 'Drag a box around your product. It helps when other things are in the photo.',
+      message: 'Drag a box around your product, to leave out whatever else is in view.',
     };
   }
   const warning = softnessWarning(photo, productBox);
   return warning
     ? { tone: 'warning', message: warning }
-    : { icon: 'mark', message: 'Leave a little room around the product. Nothing outside the box is kept.' };
+    : { icon: 'mark', message: 'Nothing outside the box is kept, so give the product a little room.' };
 }
 
 export function MarkProductScreen({ navigation }) {

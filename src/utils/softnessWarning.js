@@ -1,3 +1,5 @@
+import { PHOTO_LIMITS } from '../../supabase/functions/_shared/catalog.js';
+
 // A product ends up about this long in a marketplace image.
 const PRODUCT_LENGTH = 1750;
 export const MAX_SHARP_ENLARGEMENT = 2;
@@ -13,6 +15,9 @@ export function softnessWarning({ width, height }, productBox) {
     return looksSoft(length)
       ? `The product is only ${length} px long, so it may look soft. Try a closer photo.`
       : null;
+  }
+  if (Math.min(width, height) < PHOTO_LIMITS.minShortSide) {
+    return `This panorama shrank to ${width} × ${height} px, so the product may look soft. Crop it first.`;
   }
   return looksSoft(Math.max(width, height) * LIKELY_SHARE_OF_PHOTO)
     ? `This photo is only ${width} × ${height} px, so the product may look soft. Try a larger one.`

@@ -18,7 +18,8 @@ export function PreparingCover() {
 const styles = StyleSheet.create({
   cover: {
     position: 'absolute',
-    inset: 0,
+    // A hair larger than what it covers, whose corners would show through.
+    inset: -1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,

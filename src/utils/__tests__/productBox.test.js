@@ -44,6 +44,7 @@ test('any run of drags on any photo leaves a box inside it', () => {
 test('a photo or box is called too small when its product would be more than doubled', () => {
   const photo = { width: 2000, height: 1000 };
   expect(softnessWarning(photo, null)).toBeNull();
+  expect(softnessWarning({ width: 2048, height: 400 }, null)).toContain('panorama');
   expect(softnessWarning({ width: 1024, height: 768 }, null)).toContain('1024 × 768 px');
   expect(softnessWarning(photo, { ...BOX, width: 0.1, height: 0.9 })).toBeNull();
   expect(softnessWarning(photo, { ...BOX, width: 0.4 })).toContain('800 px');
