@@ -9,6 +9,16 @@ import { grown, pixelsWhere } from './pixelSets.js';
 const EDGE_REACH = 2;
 // Relative to the largest patch.
 const WIDE_PATCH = 0.15;
+// Relative to the image.
+const WIDE_SCENERY = 0.04;
+// In pixels: how far the network's mask spills past an outline.
+const SPILL = 10;
+
+function pixelsOfParts(size, labels, parts) {
+  const isChosen = new Uint8Array(labels.length);
+  for (const { label } of parts) isChosen[label] = 1;
+  return pixelsWhere(size, (pixel) => isChosen[labels[pixel]]);
+}
 
 // The inside of a handle or ring cannot be reached, so it is judged by its colors.
 function patchesSeenThroughProduct({ labels, parts }, outside, colors) {
@@ -21,6 +31,22 @@ function patchesSeenThroughProduct({ labels, parts }, outside, colors) {
   return parts.filter(({ label, area }) => familiar[label] >= area / 2);
 }
 
+// Tiles or coarse grain are all edges. They run out of the image, and the network sees nothing in them.
+function busyScenery(plain, reached) {
+  const { width, height } = plain;
+  const { labels, parts } = connectedParts(
+    pixelsWhere(plain, (pixel) => plain.data[pixel] && !reached.data[pixel]),
+    1,
+  );
+  const runsOut = (bounds) =>
+    !bounds.x || !bounds.y || bounds.x + bounds.width === width || bounds.y + bounds.height === height;
+  return pixelsOfParts(
+    plain,
+    labels,
+    parts.filter(({ area, bounds }) => area >= WIDE_SCENERY * width * height && runsOut(bounds)),
+  );
+}
+
 /** `outside` is all that lies outside the product, and `plain` the part of it where nothing is suspected. */
 export function findBackdrop(image, outside, plain) {
   const walls = grown(findEdges(image, outside, plain), EDGE_REACH);
@@ -30,19 +56,27 @@ export function findBackdrop(image, outside, plain) {
   );
   const { labels, parts } = patches;
 
-  const isBackdrop = new Uint8Array(parts.length + 1);
-  for (const { label, area } of parts) isBackdrop[label] = area >= WIDE_PATCH * parts[0].area;
+  const wide = pixelsOfParts(
+    image,
+    labels,
+    parts.filter(({ area }) => area >= WIDE_PATCH * parts[0].area),
+  );
+  const reached = grown(wide, EDGE_REACH + 1);
+  const busy = busyScenery(plain, reached);
   const colors = paletteOf(
     image,
-    pixelsWhere(image, (pixel) => isBackdrop[labels[pixel]] && plain.data[pixel]),
+    pixelsWhere(image, (pixel) => (wide.data[pixel] || busy.data[pixel]) && plain.data[pixel]),
   );
-  for (const { label } of patchesSeenThroughProduct(patches, outside, colors)) isBackdrop[label] = 1;
+  const nearBusy = grown(busy, SPILL);
+  const seenThrough = grown(
+    pixelsOfParts(image, labels, patchesSeenThroughProduct(patches, outside, colors)),
+    EDGE_REACH + 1,
+  );
 
-  return {
-    colors,
-    pixels: grown(
-      pixelsWhere(image, (pixel) => isBackdrop[labels[pixel]]),
-      EDGE_REACH + 1,
-    ),
-  };
+  const pixels = pixelsWhere(
+    image,
+    (pixel) =>
+      reached.data[pixel] || seenThrough.data[pixel] || (nearBusy.data[pixel] && colors.hasInShade(pixel)),
+  );
+  return { colors, pixels };
 }

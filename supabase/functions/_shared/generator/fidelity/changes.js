@@ -3,7 +3,7 @@
 import { alphaOf } from '../../imaging/pixels.js';
 import { HALF } from '../../imaging/regions.js';
 import { findBackdrop } from './backdrop.js';
-import { grown, pixelsWhere, quantile, shrunk } from './pixelSets.js';
+import { grown, partsTouching, pixelsWhere, quantile, shrunk } from './pixelSets.js';
 
 const CLEAR_ALPHA = 12;
 // Levels of the network's mask.
@@ -21,15 +21,21 @@ function zonesOf(expected) {
 
 // Outside the outline, two of: the network sees product, an edge fences it off, its color is foreign.
 function addedPixels({ inside, outside }, found, backdrop) {
-  const proven = pixelsWhere(outside, (pixel) => {
-    if (!outside.data[pixel]) return false;
+  const suspect = pixelsWhere(outside, (pixel) => {
+    if (!outside.data[pixel]) return true;
     const isFound = found.data[pixel] >= LIKELY_PRODUCT;
     return backdrop.pixels.data[pixel]
       ? isFound && !backdrop.colors.hasInShade(pixel)
-      : isFound || !backdrop.colors.hasInShade(pixel);
+      : isFound || !backdrop.colors.has(pixel);
   });
+  // A vein is too thin to count, and a thing that stands apart is scenery unless the network sees it.
+  const anchors = pixelsWhere(outside, (pixel) => !outside.data[pixel] || found.data[pixel] >= HALF);
+  const proven = partsTouching(grown(shrunk(suspect, 2), 2), anchors);
   // The outline's own soft pixels prove nothing, and follow their neighbors.
-  const near = grown(proven, 2);
+  const near = grown(
+    pixelsWhere(outside, (pixel) => proven.data[pixel] && outside.data[pixel]),
+    2,
+  );
   return pixelsWhere(outside, (pixel) =>
     outside.data[pixel] ? proven.data[pixel] : near.data[pixel] && !inside.data[pixel],
   );

@@ -1,4 +1,5 @@
 // A set of pixels is a mask that holds only 0 and 1.
+import { connectedParts } from '../../imaging/regions.js';
 
 export function pixelsWhere({ width, height }, isMember) {
   const data = new Uint8Array(width * height);
@@ -18,7 +19,15 @@ function spread({ data, width, height }, value) {
 }
 
 export const grown = (set, pixels = 1) => spread(pixels > 1 ? grown(set, pixels - 1) : set, 1);
-export const shrunk = (set) => spread(set, 0);
+export const shrunk = (set, pixels = 1) => spread(pixels > 1 ? shrunk(set, pixels - 1) : set, 0);
+
+/** The connected parts of `set` that have a pixel in `anchors`. */
+export function partsTouching(set, anchors) {
+  const { labels, parts } = connectedParts(set, 1);
+  const touches = new Uint8Array(parts.length + 1);
+  for (let pixel = 0; pixel < labels.length; pixel++) touches[labels[pixel]] |= anchors.data[pixel];
+  return pixelsWhere(set, (pixel) => set.data[pixel] && touches[labels[pixel]]);
+}
 
 /** The level, 0–255, that `share` of the set's pixels do not exceed in `levels`. */
 export function quantile(levels, { data }, share) {
