@@ -23,7 +23,8 @@ async function runExpo(settings) {
   const expo = spawn(process.execPath, [cli, 'start', '--web', ...process.argv.slice(2)], {
     cwd: ROOT,
     stdio: 'inherit',
-    env: { EXPO_OFFLINE: '1', ...process.env, ...settings },
+    // Each function's one-line index.ts would make Expo ask for TypeScript.
+    env: { EXPO_NO_TYPESCRIPT_SETUP: '1', EXPO_OFFLINE: '1', ...process.env, ...settings },
   });
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => expo.kill(signal));
   [process.exitCode] = await once(expo, 'exit');
