@@ -16,23 +16,15 @@ async function loadCanvasKit() {
 }
 
 export async function startSkia() {
-  const canvasKit = await loadCanvasKit();
+  const api = JsiSkApi(await loadCanvasKit());
 
-  // CanvasKit's own surfaces are sRGB. A phone's have no color space, and so convert no colors.
-  function MakeSurface(width, height) {
-    const info = {
-      width,
-      height,
-      colorType: canvasKit.ColorType.RGBA_8888,
-      alphaType: canvasKit.AlphaType.Premul,
-      colorSpace: null,
-    };
-    return canvasKit.MakeRasterDirectSurface(
-      info,
-      canvasKit.Malloc(Uint8Array, 4 * width * height),
-      4 * width,
-    );
+  // CanvasKit's surfaces always convert colors to sRGB, and a phone's never do. An image drawn straight
+  // onto one would pass here and be dull there, so only painting with a shader is offered.
+  function Make(width, height) {
+    const surface = api.Surface.Make(width, height);
+    const canvas = surface.getCanvas();
+    return Object.assign(surface, { getCanvas: () => ({ drawPaint: (paint) => canvas.drawPaint(paint) }) });
   }
 
-  Object.assign(Skia, JsiSkApi({ ...canvasKit, MakeSurface }));
+  Object.assign(Skia, api, { Surface: { Make } });
 }
