@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/tokens';
 import { useLink } from '../../stores/connection';
@@ -10,6 +9,7 @@ import { Notice } from '../ui/Notice';
 import { useAction } from '../ui/useAction';
 import { HistoryRow } from './HistoryRow';
 import { HistorySkeleton } from './HistorySkeleton';
+import { usePaging } from './usePaging';
 
 // Left on, a new task would arrive out of sight above the first row.
 const SHOW_NEW_ROWS = { disabled: true };
@@ -45,23 +45,9 @@ function Bottom() {
   return <HistorySkeleton rows={1} />;
 }
 
-/** The list reports its end only once, perhaps during a load or offline, so the wish for more is kept. */
-function usePaging(tasks) {
-  const [reachedId, setReachedId] = useState(null);
-  const isConnected = useLink() === 'ready';
-  const isIdle = useHistory(({ status }) => status === 'ready');
-  const lastId = tasks.at(-1).id;
-
-  useEffect(() => {
-    if (reachedId === lastId && isConnected && isIdle) loadMoreHistory();
-  }, [reachedId, lastId, isConnected, isIdle]);
-
-  return () => setReachedId(lastId);
-}
-
 export function TaskList({ tasks, questionedId, ...row }) {
   const refresh = useAction(refreshHistory);
-  const onEndReached = usePaging(tasks);
+  const noteRowsInView = usePaging(tasks.length);
 
   return (
     <FlashList
@@ -75,8 +61,7 @@ export function TaskList({ tasks, questionedId, ...row }) {
       drawDistance={DRAW_AHEAD}
       refreshing={refresh.isBusy}
       onRefresh={refresh.run}
-      onEndReached={onEndReached}
-      onEndReachedThreshold={1}
+      onViewableItemsChanged={noteRowsInView}
     />
   );
 }
