@@ -47,7 +47,7 @@ const order = weighted(
   [3, { fail: 'generator_unavailable' }],
   [1, { changeSubject: true }],
   [1, { delayMs: 800 }],
-  [1, { hold: true }],
+  [1, { delayMs: 6000 }],
 );
 
 const plan = fc.record({
