@@ -1,5 +1,7 @@
 import { dataOf, givePurchase, serverClient, sql } from '../supabase/tests/support/index.js';
+import { deviceFiles, removeDeviceFile } from './support/deviceFiles.js';
 import {
+  closeSheet,
   download,
   downloadButton,
   exportAs,
@@ -52,7 +54,16 @@ test('each format matches its preview offline, and is recorded once back online'
   }
   await inspect(page, 'export-done');
 
+  await closeSheet(phone);
+  const preview = (await deviceFiles(page)).find((name) => name.endsWith('_preview.jpg'));
+  await removeDeviceFile(page, preview);
+  await phone.button('Export').click();
+  await expect(page.getByRole('dialog')).toContainText('Go online to get it.');
+  await expect(downloadButton(phone)).toBeDisabled();
+  await inspect(page, 'export-missing');
+
   await phone.goOnline();
+  await expect(downloadButton(phone)).toBeEnabled();
   await expect
     .poll(() => exportRecords(phone))
     .toEqual(['original watermarked', 'square watermarked', 'portrait watermarked']);
@@ -88,7 +99,7 @@ test('a paying seller is told while only the watermarked preview is here', async
   await page.getByRole('dialog').getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByText('A clean JPEG')).toBeVisible();
   expect(await hasWatermark((await download(phone, 'square')).bytes)).toBe(false);
-  await phone.button('Close').click();
+  await closeSheet(phone);
 
   const [result] = await sql`select image_key from results where user_id = ${await phone.userId()}`;
   const stored = await dataOf(serverClient.storage.from('clean').download(result.image_key));

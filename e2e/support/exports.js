@@ -17,12 +17,16 @@ export async function download(phone, format) {
   return { bytes: await readFile(await file.path()), fileName: file.suggestedFilename() };
 }
 
+export async function closeSheet(phone) {
+  await phone.button('Close').click();
+  await expect(phone.heading('Export')).toBeHidden();
+}
+
 /** From Review with its checklist ticked, and back to it. */
 export async function exportAs(phone, format) {
   await phone.button('Export').click();
   const file = await download(phone, format);
-  await phone.button('Close').click();
-  await expect(phone.heading('Export')).toBeHidden();
+  await closeSheet(phone);
   return file;
 }
 
