@@ -35,7 +35,7 @@ Deno.test('hands out the checked file untouched, and marks only the preview and 
   assert.deepEqual(output.clean, output.bytes);
   for (const [cleanFile, previewFile, size] of [
     [output.clean, output.preview, [800, 1000]],
-    [output.cleanThumbnail, output.previewThumbnail, [480, 600]],
+    [output.cleanThumbnail, output.previewThumbnail, [512, 640]],
   ]) {
     const [clean, preview] = [await decodeJpeg(cleanFile), await decodeJpeg(previewFile)];
     for (const image of [clean, preview]) assert.deepEqual([image.width, image.height], size);

@@ -1,15 +1,14 @@
 // The 5% check: finds the product again in a generator's pixels and compares it with the cut-out.
 import { MAX_AREA_DIFFERENCE } from '../../catalog.js';
 import { decodeJpeg } from '../../imaging/jpeg.js';
-import { maskArea } from '../../imaging/regions.js';
 import { resizeMask } from '../../imaging/resize.js';
-import { shrinkToFit } from '../../imaging/shrinkToFit.js';
 import { readCutout } from '../finder/cutoutFile.js';
 import { StepFailure } from '../stepFailure.js';
 import { findChanges } from './changes.js';
+import { sizeOf } from './pixelSets.js';
 import { productInFrame } from './productInFrame.js';
+import { smallView } from './smallView.js';
 
-const VIEW_LONG_SIDE = 640;
 const NETWORK_SIZE = 160;
 
 const percent = (share) => `${(100 * share).toFixed(1)}%`;
@@ -32,11 +31,11 @@ export async function checkSubject(job, finder) {
   // The frame is the generator's word, but a false one only makes the comparison fail.
   const { frame } = job.state;
   const cutout = await readCutout(job);
-  const actual = shrinkToFit(await decodeJpeg(await job.read('image.jpg')), VIEW_LONG_SIDE);
+  const actual = smallView(await decodeJpeg(await job.read('image.jpg')));
   const found = resizeMask(await finder.segment(actual, NETWORK_SIZE), actual);
   const changes = findChanges(actual, productInFrame(cutout, frame, actual), found);
 
-  const shareOf = (set) => maskArea(set, 1) / Math.max(1, maskArea(changes.product, 1));
+  const shareOf = (set) => sizeOf(set) / Math.max(1, sizeOf(changes.product));
   const added = shareOf(changes.added);
   const removed = shareOf(changes.removed) + croppedShare(cutout, frame);
   if (added + removed > MAX_AREA_DIFFERENCE) {

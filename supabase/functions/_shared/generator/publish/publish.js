@@ -1,22 +1,21 @@
 // The last step: makes the files that a result hands out, and the measurements that Review shows.
 import { goalOf } from '../../catalog.js';
 import { decodeJpeg, encodeJpeg } from '../../imaging/jpeg.js';
-import { shrinkToFit } from '../../imaging/shrinkToFit.js';
 import { pixelDifference } from '../fidelity/pixelDifference.js';
+import { smallView } from '../fidelity/smallView.js';
 import { readCutout } from '../finder/cutoutFile.js';
 import { medianBorderColor, whiteBorderShare } from './border.js';
 import { drawWatermark } from './watermark.js';
 
 const PREVIEW_QUALITY = 90;
 const THUMBNAIL_QUALITY = 82;
-const THUMBNAIL_LONG_SIDE = 600;
 
 export async function publish(job) {
   const { frame, areaDifference } = job.state;
   const { items, touchesEdge, confidence } = job.cutout;
   const clean = await job.read('image.jpg');
   const image = await decodeJpeg(clean);
-  const thumbnail = shrinkToFit(image, THUMBNAIL_LONG_SIDE);
+  const thumbnail = smallView(image);
   const cutout = await readCutout(job);
   const { width, height } = image;
   const isOnWhite = goalOf(job.background) === 'marketplace';
