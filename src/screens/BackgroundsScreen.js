@@ -13,6 +13,7 @@ import { PictureGrid } from '../components/PictureGrid';
 import { Notice } from '../components/ui/Notice';
 import { Screen } from '../components/ui/Screen';
 import { useAction } from '../components/ui/useAction';
+import { WhatYouGet } from '../components/WhatYouGet';
 import { BACKGROUND_SAMPLES } from '../constants/samplePictures';
 import { useBalance } from '../stores/account';
 import { useLink } from '../stores/connection';
@@ -24,7 +25,8 @@ import { counted } from '../utils/wording';
 
 export function BackgroundsScreen({ navigation }) {
   // Kept, since the draft is cleared while this screen still slides away.
-  const [goal] = useState(() => GOALS[useDraft.getState().goal]);
+  const [goalId] = useState(() => useDraft.getState().goal);
+  const goal = GOALS[goalId];
   const backgrounds = useDraft((draft) => draft.backgrounds);
   const isSending = useSubmission(({ submission }) => submission !== null);
   const balance = useBalance();
@@ -73,6 +75,7 @@ export function BackgroundsScreen({ navigation }) {
         chosenIds={backgrounds}
         onChoose={(id) => setHitLimit(!toggleBackground(id))}
       />
+      <WhatYouGet goal={goalId} />
     </Screen>
   );
 }

@@ -2,9 +2,12 @@ import { GOALS } from '../../supabase/functions/_shared/catalog.js';
 import { ConnectionBanner } from '../components/ConnectionBanner';
 import { DraftSummary } from '../components/DraftSummary';
 import { PictureGrid } from '../components/PictureGrid';
-import { Notice } from '../components/ui/Notice';
+import { Group } from '../components/ui/Group';
+import { Row } from '../components/ui/Row';
 import { Screen } from '../components/ui/Screen';
+import { Section } from '../components/ui/Section';
 import { BACKGROUND_SAMPLES } from '../constants/samplePictures';
+import { space } from '../constants/tokens';
 import { chooseGoal, useDraft } from '../stores/draft';
 
 const CHOICES = [
@@ -28,11 +31,21 @@ export function GoalScreen({ navigation }) {
         detail="The goal sets the backgrounds and the framing."
       />
       <PictureGrid label="Goal" choices={CHOICES} chosenIds={[goal]} onChoose={choose} />
-      <Notice
-        tone="neutral"
-        icon="shield"
-        message="Only the background changes. Your product is moved and scaled, never repainted."
-      />
+      <Section label="Either way" style={{ marginTop: space.lg }}>
+        <Group>
+          <Row
+            icon="shield"
+            title="Only the background changes"
+            detail="Your product is moved and scaled, never repainted"
+          />
+          <Row
+            icon="search"
+            title="You inspect it first"
+            detail="Compare each result with your photo, up close"
+          />
+          <Row icon="credit" title="A failed result costs nothing" detail="Its credit comes back by itself" />
+        </Group>
+      </Section>
     </Screen>
   );
 }

@@ -43,7 +43,7 @@ export function ResultCard({ result, canSpend, onOpen }) {
     <Frame
       testID={`result-${result.background}`}
       style={styles.card}
-      {...(hasImage(result) && { onPress: onOpen })}
+      {...(hasImage(result) && { onPress: onOpen, 'aria-label': `${name}, ${state}, ${detail}` })}
     >
       <View style={styles.summary}>
         <ResultPicture result={result} />
