@@ -57,7 +57,8 @@ export async function finishedTask(seller, backgrounds, options) {
 /** Moves the acceptance of a task's unfinished attempts into the past. */
 export const ageTask = (taskId, seconds) =>
   sql`update results set accepted_at = now() - make_interval(secs => ${seconds})
-      where user_id = (select private.lock_owner(${taskId}))
+      where user_id = (select p.id from profiles p join tasks t on t.user_id = p.id
+                       where t.id = ${taskId} for no key update of p)
         and task_id = ${taskId} and status in ('queued', 'running')`;
 
 /** Every stored file of a seller, or of one task, as "bucket/key". */
