@@ -4,21 +4,11 @@ import { useStoredImage } from '../../stores/useStoredImage';
 
 /** A stored picture with its pixel size. One that cannot be decoded has failed, and a retry fetches it anew. */
 export function usePicture(image, size) {
-  const { uri, status, retry } = useStoredImage(image);
-  const [damagedName, setDamagedName] = useState(null);
+  const { name, uri, status, retry } = useStoredImage(image);
+  const [damagedUri, setDamagedUri] = useState(null);
+  if (damagedUri && damagedUri !== uri) setDamagedUri(null);
 
-  async function replaceDamaged() {
-    await removeImages((name) => name === damagedName);
-    retry();
-    setDamagedName(null);
-  }
-
-  if (damagedName === image.name) return { ...size, hasFailed: true, retry: replaceDamaged };
-  return {
-    ...size,
-    uri,
-    hasFailed: !uri && status === 'failed',
-    retry,
-    onError: () => setDamagedName(image.name),
-  };
+  const replace = () => removeImages((stored) => stored === name).then(retry);
+  if (damagedUri) return { ...size, hasFailed: true, retry: replace };
+  return { ...size, uri, hasFailed: !uri && status === 'failed', retry, onError: () => setDamagedUri(uri) };
 }
