@@ -9,11 +9,9 @@ const SIGNED_URL_SECONDS = 300;
 async function upload(taskId, bytes) {
   try {
     await callBackend((client, userId) =>
-      client.storage
-        .from('sources')
-        .upload(`${userId}/${taskId}/source.jpg`, new Uint8Array(bytes).buffer, {
-          contentType: 'image/jpeg',
-        }),
+      client.storage.from('sources').upload(`${userId}/${taskId}/source.jpg`, new Uint8Array(bytes).buffer, {
+        contentType: 'image/jpeg',
+      }),
     );
   } catch (error) {
     const arrivedEarlier = error.code === 'http_409';
