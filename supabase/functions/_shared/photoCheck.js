@@ -1,12 +1,11 @@
 import { imageMeta } from 'npm:image-meta@0.3.1';
 import { PHOTO_LIMITS } from './catalog.js';
+import { END_OF_IMAGE, jpegSegments, START_OF_SCAN } from './imaging/jpegSegments.js';
 
 const { minShortSide, sourceLongSide } = PHOTO_LIMITS;
 const MIN_PANORAMA_SHORT_SIDE = 16;
 // Encoders write about ten. Each costs the decoder a pass over the whole image.
 const MAX_SCANS = 100;
-const START_OF_SCAN = 0xda;
-const END_OF_IMAGE = 0xd9;
 
 function headerOf(bytes) {
   try {
@@ -25,17 +24,12 @@ function faultInSize({ width, height }) {
   return Math.min(width, height) < least ? `${size} Its short side must be at least ${least} px.` : null;
 }
 
-// After 0xff, anything else is padding, an escaped data byte or a restart mark.
-const opensSegment = (marker) => marker >= 0xc0 && marker < 0xff && (marker < 0xd0 || marker > END_OF_IMAGE);
-
 /** Walks a JPEG's markers. The decoder would silently fill the rest of a cut-off file with gray. */
 export function faultInScans(bytes) {
   let scans = 0;
-  for (let at = 0; at !== -1; at = bytes.indexOf(0xff, at + 1)) {
-    const marker = bytes[at + 1];
+  for (const { marker } of jpegSegments(bytes)) {
     if (marker === END_OF_IMAGE) return null;
     if (marker === START_OF_SCAN && ++scans > MAX_SCANS) return `The JPEG has over ${MAX_SCANS} scans.`;
-    if (opensSegment(marker)) at += 1 + ((bytes[at + 2] << 8) | bytes[at + 3]);
   }
   return 'The photo is cut off.';
 }

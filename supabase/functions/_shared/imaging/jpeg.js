@@ -1,10 +1,15 @@
 import { decode, encode } from 'npm:@jsquash/jpeg@2.2.0';
+import { readColorProfile } from './colorProfile.js';
+import { convertToSrgb } from './convertToSrgb.js';
 
 // MozJPEG's default trellis search takes ten times as long, for a slightly smaller file.
 const FAST_BASELINE = { baseline: true, progressive: false, optimize_coding: false };
 
+/** Gives sRGB, whatever color space the file is tagged with. */
 export async function decodeJpeg(bytes) {
   const { data, width, height } = await decode(bytes);
+  const profile = readColorProfile(bytes);
+  if (profile) convertToSrgb({ data }, profile);
   return { data, width, height };
 }
 
