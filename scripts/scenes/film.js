@@ -1,12 +1,10 @@
 // Pictures in linear light: { data: Float32Array of RGB, width, height }.
 import { blurPlane } from '../../supabase/functions/_shared/imaging/blur.js';
 import { clamp } from '../../supabase/functions/_shared/generator/builtIn/ramp.js';
+import { toLinear, toSrgb } from '../../supabase/functions/_shared/imaging/srgb.js';
 import { mix } from './vector.js';
 
 const SHOULDER = 0.72;
-
-const toLinear = (value) => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4);
-const toSrgb = (light) => (light <= 0.0031308 ? light * 12.92 : 1.055 * light ** (1 / 2.4) - 0.055);
 
 // Highlights roll off as they do in a camera, instead of clipping.
 const rollOff = (light) =>

@@ -13,7 +13,8 @@ import { sceneFilm } from './recipes.js';
 const scenes = Object.entries(SCENE_VARIANTS).flatMap(([background, variants]) =>
   variants.flatMap((variant) => Object.keys(TABLE_EDGE).map((view) => [background, variant, view])),
 );
-const isWanted = (scene) => Deno.args.length === 0 || Deno.args.some((part) => scene.join('-').includes(part));
+const isWanted = (scene) =>
+  Deno.args.length === 0 || Deno.args.some((part) => scene.join('-').includes(part));
 
 for (const scene of scenes.filter(isWanted)) {
   const image = develop(sceneFilm(...scene, SCENE_SIDE));

@@ -28,14 +28,23 @@ const stage = createMarcher({
   ],
   ambientAt: ([, y, z]) => mix([0.04, 0.13, 0.32], [0.2, 0.27, 0.4], ramp(-0.2, 1.2, y - z)),
   mirrorAt: (direction) =>
-    addScaled(PRIMARY, [1, 0.98, 0.95], 15 * windowToward(direction, [0.75, 1.45], [-0.05, 0.65]) + 2.2 * windowToward(direction, [-2.3, -1.8], [-0.3, 0.5])),
+    addScaled(
+      PRIMARY,
+      [1, 0.98, 0.95],
+      15 * windowToward(direction, [0.75, 1.45], [-0.05, 0.65]) +
+        2.2 * windowToward(direction, [-2.3, -1.8], [-0.3, 0.5]),
+    ),
 });
 
 // A painted wall with an arched niche, which the light enters from the upper right.
 function wallAt(u, v, aspect) {
   const [x, y] = [u - ANCHOR[0] - 0.013, (v - ARCH.springsAt) * aspect];
   const pastArch = (dx, dy) => Math.hypot(x + dx, Math.min(y + dy, 0)) - ARCH.radius;
-  const wall = mix(mix(NIGHT, DEEP, ramp(0.95, 0.25, Math.hypot(x - 0.05, y))), PRIMARY, ramp(0.5, 0.1, Math.hypot(x - 0.15, y)));
+  const wall = mix(
+    mix(NIGHT, DEEP, ramp(0.95, 0.25, Math.hypot(x - 0.05, y))),
+    PRIMARY,
+    ramp(0.5, 0.1, Math.hypot(x - 0.15, y)),
+  );
   const sunlit = mix(PRIMARY, TINT, 0.1 + 0.55 * ramp(0.46, 0, Math.hypot(x + 0.04, y - 0.02)));
   const niche = mix(sunlit, scale(DEEP, 0.78), ramp(-0.022, 0.02, pastArch(0.036, -0.028)));
   return mix(niche, wall, ramp(-0.0012, 0.0012, pastArch(0, 0)));
@@ -48,11 +57,19 @@ export function hero(size) {
     const direction = camera.direction(u, v);
     const point = u > 0.5 && stage.march(camera.eye, direction, 3.3);
     if (!point) return wallAt(u, v, aspect);
-    return stage.shade(point, direction, toJug(...point) < toPlinth(...point) ? jugMaterialAt(point) : PLASTER);
+    return stage.shade(
+      point,
+      direction,
+      toJug(...point) < toPlinth(...point) ? jugMaterialAt(point) : PLASTER,
+    );
   }
   const random = seededRandom('hero');
   return expose(size, (u, v) => {
-    const light = average(5, () => 0.5, ([a, b]) => lightAt(u + (a - 0.5) / size.width, v + (b - 0.5) / size.height));
+    const light = average(
+      5,
+      () => 0.5,
+      ([a, b]) => lightAt(u + (a - 0.5) / size.width, v + (b - 0.5) / size.height),
+    );
     return scale(light, 0.98 + 0.04 * random());
   });
 }

@@ -8,10 +8,11 @@ const OCCLUSION_REACHES = [0.002, 0.005, 0.011, 0.022, 0.04];
 
 /** `lights` are { direction, color, softness }. `ambientAt` takes a normal, and `mirrorAt` a direction. */
 export function createMarcher({ distanceAt, lights, ambientAt, mirrorAt }) {
-  const along = (from, toward, t) => distanceAt(from[0] + toward[0] * t, from[1] + toward[1] * t, from[2] + toward[2] * t);
+  const along = (from, toward, t) =>
+    distanceAt(from[0] + toward[0] * t, from[1] + toward[1] * t, from[2] + toward[2] * t);
 
   function march(origin, direction, limit) {
-    for (let t = 0.002; t < limit; ) {
+    for (let t = 0.002; t < limit;) {
       const clearance = along(origin, direction, t);
       if (clearance < TOUCHING) return addScaled(origin, direction, t);
       t += 0.8 * clearance;
@@ -21,7 +22,7 @@ export function createMarcher({ distanceAt, lights, ambientAt, mirrorAt }) {
 
   function visibility(point, { direction, softness }) {
     let narrowest = 1;
-    for (let t = 0.003; t < 0.34 && narrowest > -1; ) {
+    for (let t = 0.003; t < 0.34 && narrowest > -1;) {
       const clearance = along(point, direction, t);
       narrowest = Math.min(narrowest, clearance / (softness * t));
       t += Math.max(0.3 * Math.abs(clearance), 0.03 * t);
@@ -56,5 +57,9 @@ export function createMarcher({ distanceAt, lights, ambientAt, mirrorAt }) {
 export function windowToward([x, y, z], [left, right], [bottom, top]) {
   const within = (at, from, to) => ramp(from - 0.07, from + 0.07, at) * ramp(to + 0.07, to - 0.07, at);
   const bearing = Math.atan2(x, -z);
-  return within(bearing, left, right) * within(y, bottom, top) * ramp(-0.02, 0.07, Math.abs(bearing - (left + right) / 2));
+  return (
+    within(bearing, left, right) *
+    within(y, bottom, top) *
+    ramp(-0.02, 0.07, Math.abs(bearing - (left + right) / 2))
+  );
 }

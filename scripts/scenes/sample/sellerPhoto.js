@@ -24,14 +24,30 @@ const jug = createMarcher({
     addScaled(
       mix([0.14, 0.1, 0.07], [0.55, 0.55, 0.55], ramp(-0.2, 0, direction[1])),
       [1, 1.02, 1.08],
-      13 * windowToward(direction, [-1.5, -0.7], [-0.12, 0.6]) + 2 * windowToward(direction, [1.3, 1.8], [-0.2, 0.5]),
+      13 * windowToward(direction, [-1.5, -0.7], [-0.12, 0.6]) +
+        2 * windowToward(direction, [1.3, 1.8], [-0.2, 0.5]),
     ),
 });
 
 export function sellerPhoto(size) {
-  const camera = createCamera({ pitch: 19, distance: 0.62, span: 0.35, anchor: [0.47, 0.74], aperture: 0.008 });
+  const camera = createCamera({
+    pitch: 19,
+    distance: 0.62,
+    span: 0.35,
+    anchor: [0.47, 0.74],
+    aperture: 0.008,
+  });
   const table = renderScene({
-    surface: wood({ seed: 'old table', light: '#9a8570', dark: '#66533e', angle: 24, boardWidth: 0.11, ringWidth: 0.003, pores: 0.9, seams: 0.9 }),
+    surface: wood({
+      seed: 'old table',
+      light: '#9a8570',
+      dark: '#66533e',
+      angle: 24,
+      boardWidth: 0.11,
+      ringWidth: 0.003,
+      pores: 0.9,
+      seams: 0.9,
+    }),
     set: studio('#d5d5cf', () => 0.25)({ view: 'level', edge: 0.42 }),
     camera,
     side: size.height,
@@ -49,7 +65,11 @@ export function sellerPhoto(size) {
   const random = seededRandom('seller photo');
   return expose(size, (u, v) => {
     const inSquare = 0.5 + ((u - 0.5) * size.width) / size.height;
-    const light = average(3, () => 0.5, ([a, b]) => lightAt(inSquare + (a - 0.5) / size.height, v + (b - 0.5) / size.height));
+    const light = average(
+      3,
+      () => 0.5,
+      ([a, b]) => lightAt(inSquare + (a - 0.5) / size.height, v + (b - 0.5) / size.height),
+    );
     return scale(light, 0.985 + 0.03 * random());
   });
 }

@@ -10,7 +10,11 @@ import { fadeShadow, shade } from './shade.js';
 import { shadowOf } from './shadow.js';
 import { paintSweep } from './sweep.js';
 
-const white = ({ width, height }) => ({ data: new Uint8ClampedArray(width * height * 4).fill(255), width, height });
+const white = ({ width, height }) => ({
+  data: new Uint8ClampedArray(width * height * 4).fill(255),
+  width,
+  height,
+});
 
 const shadowFor = ({ product, view }) => shadowOf(alphaOf(product), view);
 
@@ -37,16 +41,18 @@ function keepMiddle({ data, width: fullWidth }, { width, height }) {
   return { data: data.subarray(0, width * height * 4), width, height };
 }
 
-const scene = (background, { tint, polished = false }) => async (staging) => {
-  const { size, view, product, pick } = staging;
-  const file = await Deno.readFile(sceneUrl(background, pick(SCENE_VARIANTS[background]), view));
-  const image = keepMiddle(await decodeJpeg(file), size);
-  const light = shadowFor(staging);
-  if (view === 'level' || background === 'lifestyle')
-    fadeShadow(light, (_, v) => ramp(TABLE_EDGE[view], TABLE_EDGE[view] + 0.05, v));
-  if (polished) reflect(image, product, view);
-  return shade(image, light, tint);
-};
+const scene =
+  (background, { tint, polished = false }) =>
+  async (staging) => {
+    const { size, view, product, pick } = staging;
+    const file = await Deno.readFile(sceneUrl(background, pick(SCENE_VARIANTS[background]), view));
+    const image = keepMiddle(await decodeJpeg(file), size);
+    const light = shadowFor(staging);
+    if (view === 'level' || background === 'lifestyle')
+      fadeShadow(light, (_, v) => ramp(TABLE_EDGE[view], TABLE_EDGE[view] + 0.05, v));
+    if (polished) reflect(image, product, view);
+    return shade(image, light, tint);
+  };
 
 export const BACKDROPS = {
   white_studio: ({ size }) => white(size),

@@ -46,7 +46,8 @@ function groundUnder(underside) {
     to: Math.max(lowest, ...grounded.map(({ to }) => to)),
   };
   const reach = LEVELS_OUT_WITHIN * underside.length;
-  const beyond = (end, distance) => underside[end] - STEEPEST_BASE * reach * (1 - Math.exp(-distance / reach));
+  const beyond = (end, distance) =>
+    underside[end] - STEEPEST_BASE * reach * (1 - Math.exp(-distance / reach));
   const ground = underside.map((_, column) => {
     if (column <= base.from) return beyond(base.from, base.from - column);
     if (column >= base.to) return beyond(base.to, column - base.to);

@@ -30,7 +30,9 @@ function solidArea({ data }) {
 }
 
 function withoutCutRims({ x, y, width, height }, cut) {
-  const [left, right, top, bottom] = [cut.left, cut.right, cut.top, cut.bottom].map((isCut) => (isCut ? OVERHANG : 0));
+  const [left, right, top, bottom] = [cut.left, cut.right, cut.top, cut.bottom].map((isCut) =>
+    isCut ? OVERHANG : 0,
+  );
   return { x: x + left, y: y + top, width: width - left - right, height: height - top - bottom };
 }
 

@@ -10,7 +10,11 @@ async function render(job) {
   const staging = stage(cutout, job);
   const { size, frame } = staging;
   const image = pasteProduct(await BACKDROPS[job.background](staging), cutout, frame);
-  return { next: null, state: { ...size, frame }, files: { 'image.jpg': await encodeJpeg(image, { quality: 94 }) } };
+  return {
+    next: null,
+    state: { ...size, frame },
+    files: { 'image.jpg': await encodeJpeg(image, { quality: 94 }) },
+  };
 }
 
 export const builtInGenerator = { steps: { render } };

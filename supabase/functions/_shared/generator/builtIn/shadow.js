@@ -42,7 +42,7 @@ function project(plane, item, { height, lean, recede, blur }, size, foreshorteni
       }
       solidAbove[column]++;
       const lift = Math.max(0, ground[column] - y - 1);
-      if (column >= to) for (from = to = column; to < bounds.width && holds(bounds.x + to, y); ) to++;
+      if (column >= to) for (from = to = column; to < bounds.width && holds(bounds.x + to, y);) to++;
       const x = Math.round(bounds.x + column + lean * lift);
       if (lift > height * size || x >= plane.width) continue;
       const chord = 2 * Math.sqrt((column + 0.5 - from) * (to - column - 0.5));
@@ -86,7 +86,8 @@ function soften(plane, across, down) {
 /** `mask` is the product as it sits in the result, at any size. The plane has that size too. */
 export function shadowOf(mask, view) {
   const size = Math.sqrt(maskArea(mask));
-  const layers = view === 'overhead' ? lyingLayers(mask, size) : standingLayers(mask, size, FORESHORTENING[view]);
+  const layers =
+    view === 'overhead' ? lyingLayers(mask, size) : standingLayers(mask, size, FORESHORTENING[view]);
   const light = emptyPlane(mask);
   light.data.fill(1);
   for (const { plane, darkness } of layers)

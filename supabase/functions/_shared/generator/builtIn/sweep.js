@@ -38,7 +38,7 @@ export function paintSweep({ width, height }, paper, view, glowAt) {
   for (let y = 0; y < height; y++) {
     const toneAt = (x) => (TONES - 1) * brightnessAt(x / width, y / height, view, glowAt);
     const shift = Math.floor(random() * (grains.length - width));
-    for (let x = 0, tone = toneAt(0); x < width; ) {
+    for (let x = 0, tone = toneAt(0); x < width;) {
       const step = (toneAt(x + SPAN) - tone) / SPAN;
       for (const end = Math.min(width, x + SPAN); x < end; x++, tone += step)
         pixels[y * width + x] = table[(tone | 0) * GRAINS + grains[shift + x]];
