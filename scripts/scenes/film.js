@@ -1,6 +1,6 @@
 // Pictures in linear light: { data: Float32Array of RGB, width, height }.
 import { blurPlane } from '../../supabase/functions/_shared/imaging/blur.js';
-import { clamp } from '../../supabase/functions/_shared/generator/builtIn/ramp.js';
+import { clamp } from '../../supabase/functions/_shared/imaging/ramp.js';
 import { toLinear, toSrgb } from '../../supabase/functions/_shared/imaging/srgb.js';
 import { mix } from './vector.js';
 

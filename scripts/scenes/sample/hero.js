@@ -1,6 +1,6 @@
 // The Studio screen's picture: the jug on a fluted plinth. The left half stays dark, for white lettering.
 import { seededRandom } from '../../../supabase/functions/_shared/generator/builtIn/random.js';
-import { ramp } from '../../../supabase/functions/_shared/generator/builtIn/ramp.js';
+import { ramp } from '../../../supabase/functions/_shared/imaging/ramp.js';
 import { createCamera } from '../camera.js';
 import { color, expose } from '../film.js';
 import { average } from '../tracing/tracer.js';

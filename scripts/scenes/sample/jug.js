@@ -1,7 +1,7 @@
 // The sample product: a wheel-thrown jug, dipped in glaze, with a paper label. It stands on the origin.
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
-import { clamp, ramp } from '../../../supabase/functions/_shared/generator/builtIn/ramp.js';
+import { clamp, ramp } from '../../../supabase/functions/_shared/imaging/ramp.js';
 import { color } from '../film.js';
 import { seededNoise } from '../noise.js';
 import { mix, scale } from '../vector.js';

@@ -1,5 +1,5 @@
 // Shades smooth solids given as `distanceAt(x, y, z)`, the distance to the nearest surface in meters.
-import { ramp } from '../../../supabase/functions/_shared/generator/builtIn/ramp.js';
+import { ramp } from '../../../supabase/functions/_shared/imaging/ramp.js';
 import { fresnel } from '../renderScene.js';
 import { addScaled, dot, mix, multiply, normalize, reflect, scale } from '../vector.js';
 

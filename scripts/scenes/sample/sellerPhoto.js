@@ -1,6 +1,6 @@
 // The jug as a seller would photograph it: on a table by a plain wall, in dull window light.
 import { seededRandom } from '../../../supabase/functions/_shared/generator/builtIn/random.js';
-import { ramp } from '../../../supabase/functions/_shared/generator/builtIn/ramp.js';
+import { ramp } from '../../../supabase/functions/_shared/imaging/ramp.js';
 import { createCamera } from '../camera.js';
 import { expose, lookUp } from '../film.js';
 import { renderScene } from '../renderScene.js';

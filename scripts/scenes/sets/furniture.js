@@ -1,6 +1,6 @@
 // Plain stand-ins, in meters from the tabletop. They are only ever seen far out of focus.
 import { seededRandom } from '../../../supabase/functions/_shared/generator/builtIn/random.js';
-import { ramp } from '../../../supabase/functions/_shared/generator/builtIn/ramp.js';
+import { ramp } from '../../../supabase/functions/_shared/imaging/ramp.js';
 import { color } from '../film.js';
 import { hash, seededNoise } from '../noise.js';
 import { box, disc, ellipsoid } from '../tracing/shapes.js';

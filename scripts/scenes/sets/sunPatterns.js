@@ -1,7 +1,7 @@
 // What the sun shines through. A pattern gives the share of sunlight at (x, y), where ±1 is the picture's edge.
 // The middle stays clear, since the product is never relit and so cannot take these shadows.
 import { seededRandom } from '../../../supabase/functions/_shared/generator/builtIn/random.js';
-import { ramp } from '../../../supabase/functions/_shared/generator/builtIn/ramp.js';
+import { ramp } from '../../../supabase/functions/_shared/imaging/ramp.js';
 import { expose, lookUp, soften } from '../film.js';
 import { radians, turned } from '../vector.js';
 

@@ -1,5 +1,5 @@
 // Marble is rock that broke and healed: its veins are the walls between fragments, sheared and crumpled.
-import { ramp } from '../../../supabase/functions/_shared/generator/builtIn/ramp.js';
+import { ramp } from '../../../supabase/functions/_shared/imaging/ramp.js';
 import { color } from '../film.js';
 import { hash, seededNoise } from '../noise.js';
 import { turned } from '../vector.js';

@@ -1,5 +1,5 @@
 // Boards sawn from a log: the figure is where the board's face cuts through the growth rings.
-import { ramp } from '../../../supabase/functions/_shared/generator/builtIn/ramp.js';
+import { ramp } from '../../../supabase/functions/_shared/imaging/ramp.js';
 import { color } from '../film.js';
 import { hash, seededNoise } from '../noise.js';
 import { turned } from '../vector.js';

@@ -3,7 +3,7 @@
 import { decodeJpeg } from '../../imaging/jpeg.js';
 import { alphaOf } from '../../imaging/pixels.js';
 import { papersFor } from './papers.js';
-import { ramp } from './ramp.js';
+import { ramp } from '../../imaging/ramp.js';
 import { reflect } from './reflection.js';
 import { SCENE_VARIANTS, sceneUrl, TABLE_EDGE } from './sceneList.js';
 import { fadeShadow, shade } from './shade.js';

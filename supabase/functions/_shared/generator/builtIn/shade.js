@@ -1,5 +1,5 @@
 // Darkens a backdrop by a shadow that was worked out on a smaller grid.
-import { clamp } from './ramp.js';
+import { clamp } from '../../imaging/ramp.js';
 
 const UNSEEN = 0.001;
 

@@ -1,5 +1,5 @@
 // The Gradient background: a roll of colored paper that curves from floor to wall, lit behind the product.
-import { ramp } from './ramp.js';
+import { ramp } from '../../imaging/ramp.js';
 import { seededRandom } from './random.js';
 
 const TONES = 1024;
