@@ -29,16 +29,19 @@ function boxDown(from, to, width, height, radius) {
   }
 }
 
-/** Averages a plane ({ data: Float32Array, width, height }) in place, once for each whole-pixel radius. */
-export function boxBlurPlane(plane, ...radii) {
+// Runs one horizontal and one vertical box filter for each [radiusX, radiusY] of `passes`.
+function applyBoxFilters(plane, passes) {
   const { data, width, height } = plane;
   const scratch = new Float32Array(data.length);
-  for (const radius of radii.filter(Boolean)) {
-    boxAcross(data, scratch, width, height, radius);
-    boxDown(scratch, data, width, height, radius);
+  for (const [radiusX, radiusY] of passes) {
+    boxAcross(data, scratch, width, height, radiusX);
+    boxDown(scratch, data, width, height, radiusY);
   }
   return plane;
 }
+
+/** Box-filters a plane ({ data: Float32Array, width, height }) in place. `radius` is an integer. */
+export const boxBlurPlane = (plane, radius) => applyBoxFilters(plane, [[radius, radius]]);
 
 // Three boxes whose variances, r(r + 1) / 3 each, add up most nearly to the Gaussian's.
 function boxRadii(sigma) {
@@ -48,9 +51,8 @@ function boxRadii(sigma) {
 }
 
 /** A near-Gaussian blur of a plane, in place. */
-export const blurPlane = (plane, sigma) => boxBlurPlane(plane, ...boxRadii(sigma));
-
-export function blurMask({ data, width, height }, sigma) {
-  const plane = blurPlane({ data: new Float32Array(data), width, height }, sigma);
-  return { data: new Uint8Array(new Uint8ClampedArray(plane.data).buffer), width, height };
+export function blurPlane(plane, sigmaX, sigmaY = sigmaX) {
+  const radiiY = boxRadii(sigmaY);
+  const passes = boxRadii(sigmaX).map((radiusX, index) => [radiusX, radiiY[index]]);
+  return applyBoxFilters(plane, passes);
 }

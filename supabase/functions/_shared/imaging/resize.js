@@ -1,4 +1,5 @@
 // Separable resampling. `sourceRect` may be fractional and may reach outside the source, which reads as empty.
+import { halveImage } from './halve.js';
 import { wholeRect } from './regions.js';
 
 const CATMULL_ROM = {
@@ -6,6 +7,8 @@ const CATMULL_ROM = {
   weight: (t) => (t < 1 ? (1.5 * t - 2.5) * t * t + 1 : ((2.5 - 0.5 * t) * t - 4) * t + 2),
 };
 const TRIANGLE = { reach: 1, weight: (t) => 1 - t };
+// From this reduction factor, a box filter first removes three quarters of the work with no visible aliasing.
+const MIN_FACTOR_TO_HALVE = 3;
 
 // For each output position along one axis: the first source position, how many follow, and their weights.
 function tapsFor(kernel, sourceLength, start, span, length) {
@@ -93,14 +96,21 @@ function resampler({ kernel, channels, Pixels, addRow, writeRow }) {
   };
 }
 
-/** `(image, { width, height }, sourceRect?)`. Colors are weighted by alpha, so hidden pixels leave no rim. */
-export const resizeImage = resampler({
+const resampleImage = resampler({
   kernel: CATMULL_ROM,
   channels: 4,
   Pixels: Uint8ClampedArray,
   addRow: addImageRow,
   writeRow: writeImageRow,
 });
+
+/** Resamples `sourceRect` of `image` to `size`. Colors are weighted by alpha, so transparent pixels do not bleed. */
+export function resizeImage(image, size, sourceRect = wholeRect(image)) {
+  const { x, y, width, height } = sourceRect;
+  const factor = Math.min(width / size.width, height / size.height);
+  if (factor < MIN_FACTOR_TO_HALVE) return resampleImage(image, size, sourceRect);
+  return resizeImage(halveImage(image), size, { x: x / 2, y: y / 2, width: width / 2, height: height / 2 });
+}
 
 /** `(mask, { width, height }, sourceRect?)` */
 export const resizeMask = resampler({

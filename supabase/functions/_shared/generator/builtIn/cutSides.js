@@ -3,7 +3,7 @@ import { HALF } from '../../imaging/regions.js';
 // A mask fades over its last few pixels, so a side is read a little way in.
 const INSET = 3;
 // As a share of the product's longer side.
-const SHORTEST_CUT = 0.06;
+const SHORTEST_CUT = 0.15;
 
 /** The sides on which the photo's edge cuts through the product, rather than just grazing it. */
 export function cutSides({ image, box }, { sourceWidth, sourceHeight }) {

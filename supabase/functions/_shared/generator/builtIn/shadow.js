@@ -1,7 +1,7 @@
 // The product's shadow, as a plane of the share of light that is left. It is built in layers, since a
 // shadow is dark and crisp where the product touches, and paler and softer the higher its cause is.
 import { blurPlane } from '../../imaging/blur.js';
-import { maskArea } from '../../imaging/regions.js';
+import { maskArea, maskBounds } from '../../imaging/regions.js';
 import { resizeMask } from '../../imaging/resize.js';
 import { footprints } from './footprint.js';
 
@@ -60,7 +60,7 @@ function standingLayers(mask, size, foreshortening) {
   return STANDING_LAYERS.map((layer) => {
     const plane = emptyPlane(mask);
     for (const item of items) project(plane, item, layer, size, foreshortening);
-    return { plane: soften(plane, layer.blur * size, layer.blur * size * foreshortening), ...layer };
+    return { plane: blurLayer(plane, layer.blur * size, layer.blur * size * foreshortening), ...layer };
   });
 }
 
@@ -68,18 +68,23 @@ function lyingLayers(mask, size) {
   return LYING_LAYERS.map((layer) => {
     const moved = resizeMask(mask, mask, { ...mask, x: -layer.right * size, y: -layer.down * size });
     const plane = { ...mask, data: new Float32Array(moved.data).map((alpha) => alpha / 255) };
-    return { plane: soften(plane, layer.blur * size, layer.blur * size), ...layer };
+    return { plane: blurLayer(plane, layer.blur * size, layer.blur * size), ...layer };
   });
 }
 
-// Blurs by `down` in both directions, then each row alone by what is missing from `across`.
-function soften(plane, across, down) {
-  const { data, width, height } = blurPlane(plane, down);
-  const rest = Math.sqrt(across ** 2 - down ** 2);
-  for (let y = 0; y < height && rest > 0; y++) {
-    const row = data.subarray(y * width, (y + 1) * width);
-    if (row.some((cover) => cover > 1e-4)) blurPlane({ data: row, width, height: 1 }, rest);
-  }
+// Most rows of a shadow layer are zero, so only those within the blur's support are filtered.
+function blurLayer(plane, sigmaX, sigmaY) {
+  const { data, width, height } = plane;
+  const bounds = maskBounds(plane, Number.MIN_VALUE);
+  if (!bounds) return plane;
+  const support = Math.ceil(3 * sigmaY) + 1;
+  const top = Math.max(0, bounds.y - support);
+  const bottom = Math.min(height, bounds.y + bounds.height + support);
+  blurPlane(
+    { data: data.subarray(top * width, bottom * width), width, height: bottom - top },
+    sigmaX,
+    sigmaY,
+  );
   return plane;
 }
 
