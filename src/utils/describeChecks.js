@@ -2,7 +2,8 @@
 import { MAX_AREA_DIFFERENCE } from '../../supabase/functions/_shared/catalog.js';
 import { MAX_SHARP_ENLARGEMENT } from './softnessWarning';
 
-const LEAST_CONFIDENCE = 0.8;
+// The network is overconfident: most faulty cut-outs still score above 0.8.
+const MIN_CONFIDENCE = 0.95;
 const MOST_AREA_DIFFERENCE = 0.03;
 const MOST_PIXEL_DIFFERENCE = 4;
 const LEAST_MARKETPLACE_FILL = 0.85;
@@ -22,7 +23,7 @@ const photoEdge = ({ touchesEdge }) =>
     : pass('The product is inside your photo', 'The cut-out doesn’t touch the photo’s edge.');
 
 const certainty = ({ confidence }) =>
-  confidence < LEAST_CONFIDENCE
+  confidence < MIN_CONFIDENCE
     ? warn('The outline was hard to find', 'Zoom in and follow it for missing parts or leftover background.')
     : pass('The outline was easy to find', 'This is the AI’s own estimate, and it can be wrong.');
 

@@ -16,3 +16,9 @@ export async function drawPhoto(shapes) {
   }
   return { data, width: SIDE, height: SIDE };
 }
+
+/** Returns the alpha channel of `shapes` drawn on a transparent canvas. */
+export async function drawMask(shapes) {
+  const data = await svg(shapes).ensureAlpha().extractChannel('alpha').raw().toBuffer();
+  return { data, width: SIDE, height: SIDE };
+}

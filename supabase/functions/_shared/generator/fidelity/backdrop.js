@@ -1,9 +1,10 @@
 // Tells the backdrop from things that stand on it. Shadows and reflections fade into the backdrop, while a
 // thing has an outline, so the backdrop is whatever can be reached without crossing an edge.
-import { findEdges } from './edges.js';
-import { coloredLike } from './palette.js';
-import { all, any, grown, not, partsOf } from './pixelSets.js';
+import { findEdges } from '../../imaging/edges.js';
+import { coloredLike } from '../../imaging/palette.js';
+import { all, any, grown, not, partsOf, shrunk } from '../../imaging/pixelSets.js';
 
+const EDGE_KERNEL_RADIUS = 1;
 // Edges are thickened by this many pixels, to close the gaps where an outline is faint.
 const EDGE_REACH = 2;
 // Relative to the largest patch.
@@ -35,7 +36,8 @@ function busyScenery(unreached) {
  * Gives the pixels that an edge fences off from the backdrop, and those with the backdrop's colors.
  */
 export function findBackdrop(image, outside, plain) {
-  const patches = partsOf(all(outside, not(grown(findEdges(image, outside, plain), EDGE_REACH))));
+  const edges = all(shrunk(outside, 1), findEdges(image, plain, EDGE_KERNEL_RADIUS));
+  const patches = partsOf(all(outside, not(grown(edges, EDGE_REACH))));
   const wide = patches.where(({ area }) => area >= WIDE_PATCH * patches.parts[0].area);
   const upToEdges = (set) => grown(set, EDGE_REACH + 1);
 

@@ -3,7 +3,17 @@
 import { alphaOf } from '../../imaging/pixels.js';
 import { HALF } from '../../imaging/regions.js';
 import { findBackdrop } from './backdrop.js';
-import { all, any, atLeast, grown, not, partsOf, quantile, shrunk, withoutHairlines } from './pixelSets.js';
+import {
+  all,
+  any,
+  atLeast,
+  grown,
+  not,
+  partsOf,
+  quantile,
+  shrunk,
+  withoutHairlines,
+} from '../../imaging/pixelSets.js';
 
 const FAINTEST_ALPHA = 13;
 // Levels of the network's mask.

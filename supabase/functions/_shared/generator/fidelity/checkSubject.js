@@ -5,7 +5,7 @@ import { resizeMask } from '../../imaging/resize.js';
 import { readCutout } from '../finder/cutoutFile.js';
 import { StepFailure } from '../stepFailure.js';
 import { findChanges } from './changes.js';
-import { sizeOf } from './pixelSets.js';
+import { sizeOf } from '../../imaging/pixelSets.js';
 import { productInFrame } from './productInFrame.js';
 import { smallView } from './smallView.js';
 

@@ -1,5 +1,5 @@
 import { alphaOf } from '../../imaging/pixels.js';
-import { atLeast, shrunk } from './pixelSets.js';
+import { atLeast, shrunk } from '../../imaging/pixelSets.js';
 import { productInFrame } from './productInFrame.js';
 
 /** The mean absolute difference, 0–255, between the product's opaque pixels in the source and in `image`. */

@@ -1,5 +1,5 @@
 import { resizeImage } from '../../imaging/resize.js';
-import { PIXELS_A_WORD } from './pixelSets.js';
+import { PIXELS_A_WORD } from '../../imaging/pixelSets.js';
 
 const LONG_SIDE = 640;
 

@@ -1,96 +1,112 @@
 // Cuts the product out in steps that each fit a hosted worker. docs/cutout.md describes them.
 import { decodeJpeg } from '../../imaging/jpeg.js';
 import { alphaOf, crop } from '../../imaging/pixels.js';
-import { maskArea, maskBounds, wholeRect } from '../../imaging/regions.js';
+import { maskArea, wholeRect } from '../../imaging/regions.js';
 import { resizeImage } from '../../imaging/resize.js';
 import { StepFailure } from '../stepFailure.js';
+import { applyCorrections, findCorrections } from './corrections/index.js';
 import { cutoutFiles } from './cutoutFile.js';
 import { cutAlongShape } from './edge/cutAlongShape.js';
-import { combineLooks, doubtOf, LOOK_SIZE, readLooks, storeLooks, takeLook } from './looks/look.js';
+import { fusePasses, measureUncertainty } from './inference/fusePasses.js';
+import { INPUT_SIZE, readPasses, runPass, storeLastPass } from './inference/passes.js';
 import { runNetwork } from './network.js';
+import { estimateProductBounds, requireBounds } from './productBounds.js';
 import { clipRect, fromGrid, gridFor, growRect, reachesBorder, toGrid } from './rects.js';
 import { decideShape } from './shape/decideShape.js';
+import { growByColor } from './shape/growByColor.js';
 import { keepItems } from './shape/keepItems.js';
 import { readWorkingPhoto, storeWorkingPhoto, viewOf } from './workingPhoto.js';
 
 const SHAPE_FILE = 'shape.mask';
-const BOX_MARGIN = 0.03;
-const MARGINS = [0.15, 0.09, 0.24];
-const MAYBE = 100;
-const SETTLED = 0.03;
-const MAX_LOOKS = 4;
-const SHAPE_SIDE = 480;
+const SHAPE_GRID_SIDE = 480;
+// Indexed by pass: inference stops once the fused mask's uncertainty is below this, so two to four passes run.
+const STOP_UNCERTAINTIES = [0, 0.03, 0.07, Infinity];
+
+// Margins are fractions of the rect that they surround.
+const WORKING_MARGIN = 0.2;
+const FIRST_PASS_MARGIN = 0.03;
+// Indexed by pass and attempt, so a retry sees different crops.
+const CROP_MARGINS = [0.15, 0.09, 0.24];
+const CORRECTION_MARGIN = 2;
+const SHAPE_MARGIN = 0.08;
 
 async function readSource(job) {
   const bytes = await job.read('source.jpg');
   return decodeJpeg(bytes).catch(() => Promise.reject(new StepFailure('bad_photo')));
 }
 
-function boundsOfSubject(mask, threshold) {
-  const bounds = maskBounds(mask, threshold);
-  if (!bounds) throw new StepFailure('no_subject');
-  return bounds;
-}
-
-function boundsOf(looks, limit) {
-  const chances = combineLooks(looks, limit, LOOK_SIZE);
-  return fromGrid(boundsOfSubject(keepItems(chances, wholeRect(chances), MAYBE).mask), limit, LOOK_SIZE);
-}
-
-async function prepare(job) {
+async function preparePhoto(job) {
   const source = await readSource(job);
-  const whole = wholeRect(source);
-  const limit = job.productBox
-    ? clipRect(fromGrid(job.productBox, whole, { width: 1, height: 1 }), whole)
-    : whole;
-  const reach = clipRect(growRect(limit, 0.2), whole);
-  const { state, files } = storeWorkingPhoto(source, reach);
+  const sourceRect = wholeRect(source);
+  const searchRect = job.productBox
+    ? clipRect(fromGrid(job.productBox, sourceRect, { width: 1, height: 1 }), sourceRect)
+    : sourceRect;
+  const workingRect = clipRect(growRect(searchRect, WORKING_MARGIN), sourceRect);
+  const { state, files } = storeWorkingPhoto(source, workingRect);
   return {
-    next: 'look',
-    state: { ...state, limit, reach, lookRects: [], sourceWidth: source.width, sourceHeight: source.height },
+    next: 'infer',
+    state: {
+      ...state,
+      searchRect,
+      workingRect,
+      passRects: [],
+      sourceWidth: source.width,
+      sourceHeight: source.height,
+    },
     files,
   };
 }
 
-async function look(job) {
-  const { limit, reach } = job.state;
-  const looks = await readLooks(job);
-  const n = looks.length;
-  const turn = n + job.attempt - 1;
-  const rect = clipRect(
-    n ? growRect(boundsOf(looks, limit), MARGINS[(turn - 1) % 3]) : growRect(limit, BOX_MARGIN),
-    reach,
-  );
-  looks.push(await takeLook(await readWorkingPhoto(job), rect, { mirrored: turn % 2 === 1 }));
-  const done = looks.length === MAX_LOOKS || (n && doubtOf(combineLooks(looks, rect, LOOK_SIZE)) < SETTLED);
-  return { next: done ? 'shape' : 'look', ...storeLooks(looks) };
+async function runNextPass(job) {
+  const { searchRect, workingRect } = job.state;
+  const photo = await readWorkingPhoto(job);
+  const passes = await readPasses(job);
+  const isFirstPass = passes.length === 0;
+  const variationIndex = passes.length + job.attempt - 1;
+  const cropRect = isFirstPass
+    ? growRect(searchRect, FIRST_PASS_MARGIN)
+    : growRect(
+        estimateProductBounds(photo, passes, searchRect),
+        CROP_MARGINS[(variationIndex - 1) % CROP_MARGINS.length],
+      );
+  const rect = clipRect(cropRect, workingRect);
+  passes.push(await runPass(photo, rect, { isFlipped: variationIndex % 2 === 1 }));
+
+  const uncertainty = measureUncertainty(fusePasses(passes, rect, INPUT_SIZE));
+  const isLastPass = uncertainty < STOP_UNCERTAINTIES[passes.length - 1];
+  return { next: isLastPass ? 'shape' : 'infer', ...storeLastPass(passes) };
 }
 
-async function shape(job) {
-  const { limit } = job.state;
-  const looks = await readLooks(job);
-  const frame = clipRect(growRect(boundsOf(looks, limit), 0.08), limit);
-  const size = gridFor(frame, SHAPE_SIDE);
-  const chances = combineLooks(looks, frame, size);
-  const view = viewOf(await readWorkingPhoto(job), frame, size);
-  const { mask, items } = keepItems(decideShape(view, chances), toGrid(limit, frame, size));
-  const state = { shape: { frame, size }, items, confidence: 1 - doubtOf(chances) };
+async function computeShape(job) {
+  const { searchRect } = job.state;
+  const photo = await readWorkingPhoto(job);
+  const passes = await readPasses(job);
+  const surroundings = growRect(estimateProductBounds(photo, passes, searchRect), CORRECTION_MARGIN);
+  const corrections = findCorrections(photo, passes, clipRect(surroundings, searchRect));
+
+  const frame = clipRect(growRect(corrections.bounds, SHAPE_MARGIN), searchRect);
+  const size = gridFor(frame, SHAPE_GRID_SIDE);
+  const image = viewOf(photo, frame, size);
+  const networkProbabilities = fusePasses(passes, frame, size);
+  const probabilities = applyCorrections(growByColor(image, networkProbabilities), frame, corrections);
+  const { mask, items } = keepItems(decideShape(image, probabilities), toGrid(searchRect, frame, size));
+  const state = { shape: { frame, size }, items, confidence: 1 - measureUncertainty(networkProbabilities) };
   return { next: 'refine', state, files: { [SHAPE_FILE]: mask.data } };
 }
 
-async function refine(job) {
+async function refineEdges(job) {
   const { frame, size } = job.state.shape;
   const source = await readSource(job);
   const image = crop(source, frame);
   cutAlongShape(image, { data: await job.read(SHAPE_FILE), ...size });
   const alpha = alphaOf(image);
-  const bounds = boundsOfSubject(alpha, 1);
+  const bounds = requireBounds(alpha);
   const box = fromGrid(bounds, frame, image);
   const state = { box, area: maskArea(alpha), touchesEdge: reachesBorder(box, wholeRect(source)) };
   return { next: null, state, files: cutoutFiles(crop(image, bounds)) };
 }
 
 export const finder = {
-  steps: { prepare, look, shape, refine },
+  steps: { prepare: preparePhoto, infer: runNextPass, shape: computeShape, refine: refineEdges },
   segment: (image, size) => runNetwork(resizeImage(image, { width: size, height: size })),
 };

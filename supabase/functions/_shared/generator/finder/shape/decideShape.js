@@ -16,15 +16,11 @@ const COLOR_WEIGHT = 0.7;
 const FLAT_CUT_COST = 8;
 const LEAST_CUT_COST = 0.3;
 const EDGE_CONTRAST = 12;
-const BIAS = 0;
 const COST_UNITS = 64;
 
 const ACROSS = [1, -1, 0, 0, 1, -1, 1, -1];
 const DOWN = [0, 0, 1, -1, 1, -1, -1, 1];
-const LOG_ODDS = Float32Array.from(
-  { length: 256 },
-  (_, chance) => Math.log((chance + 3) / (258 - chance)) + BIAS,
-);
+const LOG_ODDS = Float32Array.from({ length: 256 }, (_, chance) => Math.log((chance + 3) / (258 - chance)));
 
 // The pixels whose whole neighborhood has a chance from `low` to `high`.
 function allAround({ data, width, height }, low, high, radius) {

@@ -1,5 +1,5 @@
 // Finds the outlines of things, and passes over shadows, reflections and the backdrop's own grain.
-import { all, any, atLeast, quantile, shrunk } from './pixelSets.js';
+import { any, atLeast, quantile } from './pixelSets.js';
 
 // Added to a pixel's brightness, so that noise in the dark does not read as a change of tint.
 const DARK_FLOOR = 30;
@@ -20,12 +20,12 @@ function lightAndTints({ data, width, height }) {
   return { light, red, blue };
 }
 
-function edgeStrengths(plane, { width, height }, [before, middle, after]) {
+function edgeStrengths(plane, { width, height }, [before, middle, after], radius) {
   const data = new Uint8Array(plane.length);
   for (let y = 0, pixel = 0; y < height; y++) {
-    const down = y > 0 && y < height - 1 ? width : 0;
+    const down = y >= radius && y < height - radius ? radius * width : 0;
     for (let x = 0; x < width; x++, pixel++) {
-      const across = x > 0 && x < width - 1 ? 1 : 0;
+      const across = x >= radius && x < width - radius ? radius : 0;
       const own = middle * plane[pixel];
       const inRow = Math.abs(before * plane[pixel - across] + own + after * plane[pixel + across]);
       const inColumn = Math.abs(before * plane[pixel - down] + own + after * plane[pixel + down]);
@@ -35,19 +35,23 @@ function edgeStrengths(plane, { width, height }, [before, middle, after]) {
   return { data, width, height };
 }
 
-function edgesIn(plane, { weights, minEdge, overGrain }, plain) {
-  const strengths = edgeStrengths(plane, plain, weights);
+function edgesIn(plane, { weights, minEdge, overGrain }, plain, radius) {
+  const strengths = edgeStrengths(plane, plain, weights, radius);
   return atLeast(
     strengths,
     Math.ceil(Math.max(minEdge, overGrain * quantile(strengths, plain, GRAIN_QUANTILE))),
   );
 }
 
-/** The pixels of `within` that lie on an edge, its own border aside. The grain is measured on `plain`. */
-export function findEdges(image, within, plain) {
+/**
+ * Returns the set of edge pixels. Thresholds adapt to the texture within `textureSample`. A larger `kernelRadius`
+ * detects fainter edges and gives a wider response.
+ */
+export function findEdges(image, textureSample, kernelRadius) {
   const { light, red, blue } = lightAndTints(image);
-  return all(
-    shrunk(within, 1),
-    any(edgesIn(light, LIGHT, plain), edgesIn(red, TINT, plain), edgesIn(blue, TINT, plain)),
+  return any(
+    edgesIn(light, LIGHT, textureSample, kernelRadius),
+    edgesIn(red, TINT, textureSample, kernelRadius),
+    edgesIn(blue, TINT, textureSample, kernelRadius),
   );
 }

@@ -1,6 +1,6 @@
 // A set of pixels is a mask that holds only 0 and 1. Its width is a multiple of PIXELS_A_WORD, so that most
 // operations handle four pixels at once.
-import { connectedParts, maskArea } from '../../imaging/regions.js';
+import { connectedParts, maskArea } from './regions.js';
 
 export const PIXELS_A_WORD = 4;
 const FULL_WORD = 0x01010101;
