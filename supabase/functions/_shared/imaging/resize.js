@@ -35,13 +35,29 @@ function tapsFor(kernel, sourceLength, start, span, length) {
   return { first, count, weights, stride, from, to };
 }
 
-function addImageRow(row, data, offset, weight, { from, to }) {
-  for (let i = from * 4, end = to * 4; i < end; i += 4) {
-    const covered = data[offset + i + 3] * weight;
-    row[i] += data[offset + i] * covered;
-    row[i + 1] += data[offset + i + 1] * covered;
-    row[i + 2] += data[offset + i + 2] * covered;
-    row[i + 3] += covered;
+// The vertical pass for output row `y`. It fills `row` with alpha-premultiplied sums.
+function filterImageColumns(row, { data, width }, { first, count, weights, stride }, y, { from, to }) {
+  const pixels = new Int32Array(data.buffer, data.byteOffset, data.length / 4);
+  const firstTap = y * stride;
+  const tapEnd = firstTap + count[y];
+  const firstRowStart = first[y] * width;
+  for (let x = from; x < to; x++) {
+    let red = 0;
+    let green = 0;
+    let blue = 0;
+    let alpha = 0;
+    for (let tap = firstTap, index = firstRowStart + x; tap < tapEnd; tap++, index += width) {
+      const pixel = pixels[index];
+      const weight = (pixel >>> 24) * weights[tap];
+      red += (pixel & 255) * weight;
+      green += ((pixel >> 8) & 255) * weight;
+      blue += ((pixel >> 16) & 255) * weight;
+      alpha += weight;
+    }
+    row[x * 4] = red;
+    row[x * 4 + 1] = green;
+    row[x * 4 + 2] = blue;
+    row[x * 4 + 3] = alpha;
   }
 }
 
@@ -67,8 +83,13 @@ function writeImageRow(row, out, offset, { first, count, weights, stride }) {
   }
 }
 
-function addMaskRow(row, data, offset, weight, { from, to }) {
-  for (let i = from; i < to; i++) row[i] += data[offset + i] * weight;
+function filterMaskColumns(row, { data, width }, { first, count, weights, stride }, y, { from, to }) {
+  row.fill(0);
+  for (let tap = 0; tap < count[y]; tap++) {
+    const rowStart = (first[y] + tap) * width;
+    const weight = weights[y * stride + tap];
+    for (let x = from; x < to; x++) row[x] += data[rowStart + x] * weight;
+  }
 }
 
 function writeMaskRow(row, out, offset, { first, count, weights, stride }) {
@@ -79,7 +100,7 @@ function writeMaskRow(row, out, offset, { first, count, weights, stride }) {
   }
 }
 
-function resampler({ kernel, channels, Pixels, addRow, writeRow }) {
+function resampler({ kernel, channels, Pixels, filterColumns, writeRow }) {
   return (source, { width, height }, sourceRect = wholeRect(source)) => {
     const across = tapsFor(kernel, source.width, sourceRect.x, sourceRect.width, width);
     const down = tapsFor(kernel, source.height, sourceRect.y, sourceRect.height, height);
@@ -87,9 +108,7 @@ function resampler({ kernel, channels, Pixels, addRow, writeRow }) {
     const row = new Float32Array(source.width * channels);
     for (let y = 0; y < height; y++) {
       if (down.count[y] === 0) continue;
-      row.fill(0);
-      for (let k = 0; k < down.count[y]; k++)
-        addRow(row, source.data, (down.first[y] + k) * row.length, down.weights[y * down.stride + k], across);
+      filterColumns(row, source, down, y, across);
       writeRow(row, data, y * width * channels, across);
     }
     return { data, width, height };
@@ -100,7 +119,7 @@ const resampleImage = resampler({
   kernel: CATMULL_ROM,
   channels: 4,
   Pixels: Uint8ClampedArray,
-  addRow: addImageRow,
+  filterColumns: filterImageColumns,
   writeRow: writeImageRow,
 });
 
@@ -117,6 +136,6 @@ export const resizeMask = resampler({
   kernel: TRIANGLE,
   channels: 1,
   Pixels: Uint8Array,
-  addRow: addMaskRow,
+  filterColumns: filterMaskColumns,
   writeRow: writeMaskRow,
 });

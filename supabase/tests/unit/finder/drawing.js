@@ -19,6 +19,6 @@ export async function drawPhoto(shapes) {
 
 /** Returns the alpha channel of `shapes` drawn on a transparent canvas. */
 export async function drawMask(shapes) {
-  const data = await svg(shapes).ensureAlpha().extractChannel('alpha').raw().toBuffer();
+  const data = new Uint8Array(await svg(shapes).ensureAlpha().extractChannel('alpha').raw().toBuffer());
   return { data, width: SIDE, height: SIDE };
 }

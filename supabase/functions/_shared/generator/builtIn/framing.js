@@ -23,12 +23,6 @@ function layOut(box, size, scale, before) {
   return { size, frame: { x, y, width, height } };
 }
 
-function solidArea({ data }) {
-  let sum = 0;
-  for (let i = 3; i < data.length; i += 4) sum += data[i];
-  return sum / 255;
-}
-
 function withoutCutRims({ x, y, width, height }, cut) {
   const [left, right, top, bottom] = [cut.left, cut.right, cut.top, cut.bottom].map((isCut) =>
     isCut ? OVERHANG : 0,
@@ -43,20 +37,20 @@ function roomBefore(isCutBefore, isCutAfter, usual) {
 }
 
 /** Returns { size, frame }. `cut` says on which sides the photo's edge cuts the product. */
-export function frameProduct(cutout, { background, attempt, view, cut }) {
+export function frameProduct(product, { background, attempt, view, cut }) {
   const forAttempt = (choices) => choices[(attempt - 1) % choices.length];
   if (goalOf(background) === 'marketplace') {
-    const { box } = cutout;
+    const { box } = product;
     const scale = (SQUARE.width * forAttempt(MARKETPLACE_FILLS)) / Math.max(box.width, box.height);
     return layOut(box, SQUARE, scale, { x: 0.5, y: 0.5 });
   }
 
-  const size = cutout.box.width > cutout.box.height ? SQUARE : PORTRAIT;
-  const box = withoutCutRims(cutout.box, cut);
+  const size = product.box.width > product.box.height ? SQUARE : PORTRAIT;
+  const box = withoutCutRims(product.box, cut);
   const scale = Math.min(
     (size.width * CATALOG_LIMITS.width) / box.width,
     (size.height * CATALOG_LIMITS.height) / box.height,
-    Math.sqrt((size.width * size.height * CATALOG_LIMITS.area) / solidArea(cutout.image)),
+    Math.sqrt((size.width * size.height * CATALOG_LIMITS.area) / product.area),
   );
   return layOut(box, size, scale * forAttempt(CATALOG_ZOOMS), {
     x: roomBefore(cut.left, cut.right, 0.5),

@@ -1,18 +1,6 @@
 // Lays the product over an image. It is moved and uniformly scaled, and nothing else.
 import { resizeImage } from '../../imaging/resize.js';
 
-// Clear pixels around the cut-out, so that the resampler fades the outline instead of repeating it.
-const MARGIN = 4;
-
-function withClearMargin({ data, width, height }) {
-  const size = { width: width + 2 * MARGIN, height: height + 2 * MARGIN };
-  const padded = new Uint8ClampedArray(size.width * size.height * 4);
-  for (let y = 0; y < height; y++) {
-    padded.set(data.subarray(y * width * 4, (y + 1) * width * 4), ((y + MARGIN) * size.width + MARGIN) * 4);
-  }
-  return { data: padded, ...size };
-}
-
 function blend(image, layer, left, top) {
   const under = image.data;
   const over = layer.data;
@@ -37,11 +25,11 @@ export function pasteProduct(image, { image: product, box }, frame) {
   const width = Math.min(image.width, Math.ceil((box.x + box.width - frame.x) * scale)) - left;
   const height = Math.min(image.height, Math.ceil((box.y + box.height - frame.y) * scale)) - top;
   const layer = resizeImage(
-    withClearMargin(product),
+    product,
     { width, height },
     {
-      x: frame.x + left / scale - box.x + MARGIN,
-      y: frame.y + top / scale - box.y + MARGIN,
+      x: frame.x + left / scale - box.x,
+      y: frame.y + top / scale - box.y,
       width: width / scale,
       height: height / scale,
     },
