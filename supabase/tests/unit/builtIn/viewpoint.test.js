@@ -23,3 +23,15 @@ Deno.test('a diagonal pen, which could not stand, is seen from overhead', async 
     'overhead',
   );
 });
+
+Deno.test('a low handle does not count as part of the base', async () => {
+  const pot = '<path d="M300 350h440l-60 350H360z"/>';
+  const handle = '<circle cx="230" cy="500" r="90" fill="none" stroke="#000" stroke-width="36"/>';
+  assert.equal(await classifyView(pot + handle), 'level');
+});
+
+Deno.test('a book beside an upright pencil is seen from overhead', async () => {
+  const book = '<rect x="200" y="200" width="400" height="600"/>';
+  const pencil = '<rect x="680" y="260" width="30" height="520"/>';
+  assert.equal(await classifyView(book + pencil), 'overhead');
+});

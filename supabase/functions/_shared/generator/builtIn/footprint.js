@@ -10,6 +10,9 @@ const STEEPEST_STRAIGHT_BASE = 1.35;
 const LONG_EDGE = 0.2;
 const STRAIGHT_WITHIN = 0.02;
 const LEVELS_OUT_WITHIN = 0.06;
+const MAX_HORIZONTAL_SLOPE = 0.12;
+// The fraction of the width that may lie on each side of a central base.
+const MAX_BASE_INSET = 0.4;
 
 function undersideOf(holds, { x, y, width, height }) {
   return Array.from({ length: width }, (_, column) => {
@@ -30,16 +33,43 @@ function stringUnder(underside) {
   return corners.slice(1).map((to, i) => ({ from: corners[i], to, slope: slope(corners[i], to) }));
 }
 
-function isGrounded({ from, to, slope }, underside) {
+function touchesUnderside({ from, to, slope }, underside) {
+  const gapSum = underside.slice(from, to).reduce((sum, y, i) => sum + underside[from] + slope * i - y, 0);
+  return gapSum / (to - from) < STRAIGHT_WITHIN * underside.length;
+}
+
+function isGrounded(segment, underside) {
+  const { from, to, slope } = segment;
   if (Math.abs(slope) <= STEEPEST_BASE) return true;
   if (Math.abs(slope) > STEEPEST_STRAIGHT_BASE || to - from < LONG_EDGE * underside.length) return false;
-  const gaps = underside.slice(from, to).reduce((sum, y, i) => sum + underside[from] + slope * i - y, 0);
-  return gaps / (to - from) < STRAIGHT_WITHIN * underside.length;
+  return touchesUnderside(segment, underside);
+}
+
+const isHorizontal = ({ slope }) => Math.abs(slope) <= MAX_HORIZONTAL_SLOPE;
+
+function hasCentralBase(hull, width) {
+  const horizontalSegments = hull.filter(isHorizontal);
+  if (horizontalSegments.length === 0) return false;
+  return (
+    horizontalSegments[0].from <= MAX_BASE_INSET * width &&
+    horizontalSegments.at(-1).to >= (1 - MAX_BASE_INSET) * width
+  );
+}
+
+// A product that stands on a central base does not also rest on a handle or a spout.
+function findGroundedSegments(hull, underside) {
+  const grounded = hull.filter((segment) => isGrounded(segment, underside));
+  if (!hasCentralBase(hull, underside.length)) return grounded;
+  const center = underside.length / 2;
+  const gaps = hull.filter((segment) => !isHorizontal(segment) && !touchesUnderside(segment, underside));
+  const leftLimit = gaps.findLast(({ to }) => to <= center)?.to ?? 0;
+  const rightLimit = gaps.find(({ from }) => from >= center)?.from ?? underside.length;
+  return grounded.filter(({ from, to }) => from >= leftLimit && to <= rightLimit);
 }
 
 function groundUnder(underside) {
   const string = stringUnder(underside);
-  const grounded = string.filter((stretch) => isGrounded(stretch, underside));
+  const grounded = findGroundedSegments(string, underside);
   const lowest = underside.indexOf(Math.max(...underside));
   const base = {
     from: Math.min(lowest, ...grounded.map(({ from }) => from)),

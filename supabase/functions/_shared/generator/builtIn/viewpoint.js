@@ -7,6 +7,8 @@ const LEVEL_BASE_RISE = 0.13;
 // These are shares of the product's height.
 const LEVEL_DEPTH = 0.16;
 const OVERHEAD_DEPTH = 0.62;
+// Height over width. A more slender item, such as a pen, is lying down.
+const MAX_STANDING_ASPECT_RATIO = 7;
 
 function balancePoint({ area, bounds, holds }) {
   let sum = 0;
@@ -21,6 +23,8 @@ function wouldTopple(item) {
   return column < item.base.from - slack || column > item.base.to + slack;
 }
 
+const isTooSlenderToStand = ({ bounds }) => bounds.height > MAX_STANDING_ASPECT_RATIO * bounds.width;
+
 const farEnd = ({ ground, base }) => Math.min(ground[base.from], ground[base.to]);
 
 function hasFlatBase(item) {
@@ -33,6 +37,6 @@ export function viewpointOf(mask, cut) {
   const items = footprints(mask);
   if (items.length === 0 || cut.bottom) return 'raised';
   const depth = 1 - Math.min(...items.map(farEnd)) / mask.height;
-  if (depth > OVERHEAD_DEPTH || wouldTopple(items[0])) return 'overhead';
+  if (depth > OVERHEAD_DEPTH || wouldTopple(items[0]) || items.some(isTooSlenderToStand)) return 'overhead';
   return depth < LEVEL_DEPTH && hasFlatBase(items[0]) ? 'level' : 'raised';
 }
