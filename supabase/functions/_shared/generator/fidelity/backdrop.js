@@ -13,12 +13,12 @@ const WIDE_PATCH = 0.15;
 const WIDE_SCENERY = 0.04;
 // In pixels: how far the network's mask spills past an outline.
 const SPILL = 10;
+const CONCAVITY_RADIUS = 28;
 
-// The inside of a handle or ring cannot be reached, so it is judged by its colors.
-function seenThroughProduct(patches, outside, colors) {
-  const gaps = partsOf(outside).where((_, rank) => rank > 0);
-  const familiar = patches.overlapsWith(all(gaps, colors.alikeInShade));
-  return patches.where(({ label, area }) => familiar[label] >= area / 2);
+// Holes and narrow concavities are cut off from the backdrop by the product itself, so only color can classify them.
+function findConcavities(outside) {
+  const openArea = partsOf(shrunk(outside, CONCAVITY_RADIUS)).where((_, sizeRank) => sizeRank === 0);
+  return all(outside, not(grown(openArea, CONCAVITY_RADIUS)));
 }
 
 // Tiles or coarse grain are all edges, but they are wide and run out of the image.
@@ -44,8 +44,8 @@ export function findBackdrop(image, outside, plain) {
   const busy = busyScenery(all(plain, not(upToEdges(wide))));
   const colors = coloredLike(image, all(plain, any(wide, busy)));
   const reached = any(
-    upToEdges(any(wide, seenThroughProduct(patches, outside, colors))),
-    all(grown(busy, SPILL), colors.alikeInShade),
+    upToEdges(wide),
+    all(any(grown(busy, SPILL), findConcavities(outside)), colors.alikeInShade),
   );
   return { fencedOff: not(reached), ...colors };
 }
