@@ -2,7 +2,7 @@
 import { CHECKLIST_ITEMS } from '../../supabase/functions/_shared/catalog.js';
 
 export const isUnfinished = (task) => task.status !== 'finished';
-export const isPending = (result) => result.status === 'queued' || result.status === 'running';
+const isPending = (result) => result.status === 'queued' || result.status === 'running';
 export const canRetry = (result) => result.status === 'failed' || result.status === 'timed_out';
 export const hasImage = (result) => result.status === 'done' || result.status === 'rejected';
 
