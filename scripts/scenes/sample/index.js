@@ -11,6 +11,8 @@ import { sellerPhoto } from './sellerPhoto.js';
 
 const PHOTO = 'dev/samples/product.jpg';
 const CARD_WIDTH = 600;
+// The task id seeds the variants. This one gives six samples that are easy to tell apart.
+const SAMPLE_TASK_ID = 'sample-62';
 
 const save = (picture, path) => picture.jpeg({ quality: 90, mozjpeg: true }).toFile(join(ROOT, path));
 
@@ -25,7 +27,7 @@ const PARTS = {
   async backgrounds() {
     const cutout = await runCutout(await readFile(join(ROOT, PHOTO)));
     for (const background of Object.keys(BACKGROUNDS)) {
-      const { output } = await runResult(cutout, background);
+      const { output } = await runResult(cutout, background, { taskId: SAMPLE_TASK_ID });
       await save(sharp(output.clean).resize(CARD_WIDTH), `assets/samples/${background}.jpg`);
     }
   },
