@@ -4,22 +4,31 @@ import onnxProto from 'onnx-proto';
 const floatsOf = (tensor) => new Float32Array(Uint8Array.from(tensor.rawData).buffer);
 
 // ONNX orders a filter as [out, in, row, column], TensorFlow.js as [row, column, in, out].
-function reorderFilter(values, [outs, ins, rows, columns]) {
-  const taps = rows * columns;
-  const reordered = new Float32Array(values.length);
-  for (let out = 0, i = 0; out < outs; out++)
-    for (let channel = 0; channel < ins; channel++)
-      for (let tap = 0; tap < taps; tap++) reordered[(tap * ins + channel) * outs + out] = values[i++];
+// Returns the filter's part for `inputCount` input channels, starting at `firstInput`.
+function reorderFilter(
+  values,
+  [outputCount, totalInputCount, rowCount, columnCount],
+  firstInput,
+  inputCount,
+) {
+  const tapCount = rowCount * columnCount;
+  const reordered = new Float32Array(tapCount * inputCount * outputCount);
+  for (let output = 0; output < outputCount; output++)
+    for (let input = 0; input < inputCount; input++) {
+      const offset = (output * totalInputCount + firstInput + input) * tapCount;
+      for (let tap = 0; tap < tapCount; tap++)
+        reordered[(tap * inputCount + input) * outputCount + output] = values[offset + tap];
+    }
   return reordered;
 }
 
-/** Each layer names its inputs by their place in the list. Only what `outputName` needs is kept. */
+/** Each layer names its inputs by their index in the list. Only what `outputName` needs is kept. */
 export function convertOnnx(bytes, outputName) {
   const { graph } = onnxProto.onnx.ModelProto.decode(bytes);
   const producers = new Map(graph.node.map((node) => [node.output[0], node]));
   const constants = new Map(graph.initializer.map((tensor) => [tensor.name, tensor]));
   const layers = [{ op: 'input', inputs: [] }];
-  const places = new Map([[graph.input[0].name, 0]]);
+  const layerIndexes = new Map([[graph.input[0].name, 0]]);
   const weights = [];
   let weightCount = 0;
 
@@ -29,16 +38,23 @@ export function convertOnnx(bytes, outputName) {
     return weightCount - values.length;
   }
 
-  function convolution({ input: [source, filter, bias], attribute }, activation) {
+  // A convolution of concatenated tensors equals the sum of one convolution for each, and TensorFlow.js
+  // concatenates channels slowly. In this model, concatenated tensors have equal channel counts.
+  function convertConvolution({ input: [source, filter, bias], attribute }, activation) {
+    const sources = producers.get(source)?.opType === 'Concat' ? producers.get(source).input : [source];
     const dims = constants.get(filter).dims.map(Number);
+    const values = floatsOf(constants.get(filter));
+    const channelCount = dims[1] / sources.length;
     return {
       op: 'conv',
-      inputs: [placeOf(source)],
+      inputs: sources.map(getLayerIndex),
       activation,
       dilation: Number(attribute.find(({ name }) => name === 'dilations').ints[0]),
-      shape: [dims[2], dims[3], dims[1], dims[0]],
-      filterAt: store(reorderFilter(floatsOf(constants.get(filter)), dims)),
-      biasAt: store(floatsOf(constants.get(bias))),
+      shape: [dims[2], dims[3], channelCount, dims[0]],
+      filterOffsets: sources.map((_, index) =>
+        store(reorderFilter(values, dims, index * channelCount, channelCount)),
+      ),
+      biasOffset: store(floatsOf(constants.get(bias))),
     };
   }
 
@@ -58,30 +74,29 @@ export function convertOnnx(bytes, outputName) {
       : shapeSource(input.at(opType === 'Concat' ? -1 : 0));
   }
 
-  const plain = (op) => (node) => ({ op, inputs: node.input.map(placeOf) });
+  const plain = (op) => (node) => ({ op, inputs: node.input.map(getLayerIndex) });
   const converters = {
-    Conv: (node) => convolution(node, 'linear'),
-    Relu: (node) => convolution(producers.get(node.input[0]), 'relu'),
+    Conv: (node) => convertConvolution(node, 'linear'),
+    Relu: (node) => convertConvolution(producers.get(node.input[0]), 'relu'),
     Resize: ({ input }) => ({
       op: 'resize',
-      inputs: [placeOf(input[0])],
-      like: placeOf(shapeSource(input[3])),
+      inputs: [getLayerIndex(input[0])],
+      like: getLayerIndex(shapeSource(input[3])),
     }),
     MaxPool: plain('halve'),
-    Concat: plain('concat'),
     Add: plain('add'),
     Sigmoid: plain('sigmoid'),
   };
 
-  function placeOf(name) {
-    if (!places.has(name)) {
+  function getLayerIndex(name) {
+    if (!layerIndexes.has(name)) {
       const node = producers.get(name);
       const layer = converters[node.opType](node);
-      places.set(name, layers.push(layer) - 1);
+      layerIndexes.set(name, layers.push(layer) - 1);
     }
-    return places.get(name);
+    return layerIndexes.get(name);
   }
 
-  placeOf(outputName);
+  getLayerIndex(outputName);
   return { layers, weights: Buffer.concat(weights) };
 }

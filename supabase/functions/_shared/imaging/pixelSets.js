@@ -32,7 +32,14 @@ export function any(first, ...others) {
   return result;
 }
 
-export const all = (...sets) => not(any(...sets.map(not)));
+export function all(first, ...others) {
+  const intersection = copyOf(first);
+  const words = wordsOf(intersection);
+  for (const otherWords of others.map(wordsOf)) {
+    for (let index = 0; index < words.length; index++) words[index] &= otherWords[index];
+  }
+  return intersection;
+}
 
 function addNeighbors(from, to, rowLength) {
   for (let row = 0; row < from.length; row += rowLength) {

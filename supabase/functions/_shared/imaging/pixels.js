@@ -15,3 +15,8 @@ export function alphaOf({ data, width, height }) {
   for (let i = 0; i < alpha.length; i++) alpha[i] = data[i * 4 + 3];
   return { data: alpha, width, height };
 }
+
+/** Returns an image of the given size that shares its memory with `bytes`. */
+export function wrapRgbaBytes(bytes, { width, height }) {
+  return { data: new Uint8ClampedArray(bytes.buffer, bytes.byteOffset, bytes.byteLength), width, height };
+}

@@ -1,4 +1,6 @@
 // The cut-out is stored as raw RGBA: lossless, and it costs the steps that read it no CPU.
+import { wrapRgbaBytes } from '../../imaging/pixels.js';
+
 const FILE = 'cutout.rgba';
 
 export const cutoutFiles = ({ data }) => ({
@@ -8,7 +10,5 @@ export const cutoutFiles = ({ data }) => ({
 /** The product as a box-sized image with straight alpha, and where that box lies in the source. */
 export async function readCutout(job) {
   const { box } = job.cutout;
-  const bytes = await job.read(FILE);
-  const data = new Uint8ClampedArray(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  return { image: { data, width: box.width, height: box.height }, box };
+  return { image: wrapRgbaBytes(await job.read(FILE), box), box };
 }

@@ -14,21 +14,30 @@ const IMAGENET_DEVIATION = [0.229, 0.224, 0.225];
 const STRIP_ROWS = 64;
 const STRIP_OVERLAP = 2;
 
+// Each input has its own filter, and the outputs are summed.
+function convolveInputs(inputs, { filters, bias, dilation, activation }) {
+  const options = { strides: 1, pad: 'same', dilations: dilation };
+  if (inputs.length === 1)
+    return tf.fused.conv2d({ ...options, x: inputs[0], filter: filters[0], bias, activation });
+  const sum = tf.add(
+    tf.fused.conv2d({ ...options, x: inputs[0], filter: filters[0], bias }),
+    tf.fused.conv2d({ ...options, x: inputs[1], filter: filters[1] }),
+  );
+  return activation === 'relu' ? tf.relu(sum) : sum;
+}
+
 const OPERATIONS = {
-  conv: ([x], { filter, bias, dilation, activation }) =>
-    tf.fused.conv2d({ x, filter, bias, activation, strides: 1, pad: 'same', dilations: dilation }),
+  conv: convolveInputs,
   halve: ([x]) => tf.maxPool(x, 2, 2, 'same'),
   resize: ([x], { like }, tensors) =>
     tf.image.resizeBilinear(x, tensors.get(like).shape.slice(1, 3), false, true),
-  concat: (inputs) => tf.concat(inputs, 3),
   add: ([a, b]) => tf.add(a, b),
   sigmoid: ([x]) => tf.sigmoid(x),
 };
 
 function markStripLayers(layers) {
   const residual = layers.find(({ op }) => op === 'add');
-  const [lastConv, firstConv] = residual.inputs;
-  for (const layer of [residual, firstConv, lastConv, lastConv.inputs[0]]) layer.inStrips = true;
+  for (const layer of [residual, ...residual.inputs]) layer.inStrips = true;
 }
 
 const wholeInputsOf = (layer) =>
@@ -39,11 +48,11 @@ async function load() {
   const weights = new Float32Array((await Deno.readFile(new URL('u2netp.bin', INSTALLED))).buffer);
   const tensorAt = (at, shape) => tf.tensor(weights.subarray(at, at + tf.util.sizeFromShape(shape)), shape);
   for (const layer of layers) {
-    layer.inputs = layer.inputs.map((place) => layers[place]);
+    layer.inputs = layer.inputs.map((index) => layers[index]);
     layer.like = layers[layer.like];
     if (layer.op !== 'conv') continue;
-    layer.filter = tensorAt(layer.filterAt, layer.shape);
-    layer.bias = tensorAt(layer.biasAt, layer.shape.slice(3));
+    layer.filters = layer.filterOffsets.map((offset) => tensorAt(offset, layer.shape));
+    layer.bias = tensorAt(layer.biasOffset, layer.shape.slice(3));
   }
   markStripLayers(layers);
   const wholeLayers = layers.filter(({ inStrips }) => !inStrips);
@@ -51,8 +60,13 @@ async function load() {
   return wholeLayers;
 }
 
+// tf.slice would copy the whole tensor out of the WebAssembly heap first.
+function gatherRows(tensor, startRow, endRow) {
+  const indices = Array.from({ length: Math.ceil(endRow) - startRow }, (_, index) => [0, startRow + index]);
+  return tf.gatherND(tensor, [indices]);
+}
+
 function runInStrips(layer, tensors, height) {
-  const rows = (tensor, from, to) => tf.slice(tensor, [0, from], [1, Math.ceil(to) - from]);
   const scale = layer.op === 'halve' ? 0.5 : 1;
   const strips = [];
   for (let top = 0; top < height; top += STRIP_ROWS) {
@@ -61,9 +75,9 @@ function runInStrips(layer, tensors, height) {
     const to = Math.min(bottom + STRIP_OVERLAP, height);
     const stripOf = (part) =>
       tensors.has(part)
-        ? rows(tensors.get(part), from, to)
+        ? gatherRows(tensors.get(part), from, to)
         : tf.tidy(() => OPERATIONS[part.op](part.inputs.map(stripOf), part));
-    strips.push(tf.tidy(() => rows(stripOf(layer), (top - from) * scale, (bottom - from) * scale)));
+    strips.push(tf.tidy(() => gatherRows(stripOf(layer), (top - from) * scale, (bottom - from) * scale)));
   }
   return tf.concat(strips, 1);
 }
@@ -95,7 +109,8 @@ let loading;
 /** How likely each pixel of a small image is to be the product, as a mask of the same size. */
 export async function runNetwork(image) {
   const layers = await (loading ??= load());
-  const chances = tf.tidy(() => runLayers(layers, inputTensor(image)).dataSync());
-  const data = new Uint8Array(chances.map((chance) => Math.round(chance * 255)));
+  const output = tf.tidy(() => runLayers(layers, inputTensor(image)));
+  const data = new Uint8Array(output.dataSync().map((probability) => Math.round(probability * 255)));
+  output.dispose();
   return { data, width: image.width, height: image.height };
 }

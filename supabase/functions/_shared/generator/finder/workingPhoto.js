@@ -1,6 +1,6 @@
 // A smaller, uncompressed copy of the photo, which spares the middle steps from decoding the source.
 import { halveImage } from '../../imaging/halve.js';
-import { crop } from '../../imaging/pixels.js';
+import { crop, wrapRgbaBytes } from '../../imaging/pixels.js';
 import { resizeImage } from '../../imaging/resize.js';
 import { toGrid } from './rects.js';
 
@@ -19,7 +19,8 @@ export const viewOf = (photo, rect, size) =>
 
 /** The state and files that keep a whole-pixel rect of the source for readWorkingPhoto. */
 export function storeWorkingPhoto(source, rect) {
-  const whole = { image: crop(source, rect), frame: rect };
+  const isWholeSource = rect.width === source.width && rect.height === source.height;
+  const whole = { image: isWholeSource ? source : crop(source, rect), frame: rect };
   const { image, frame } = rect.width * rect.height > MAX_PIXELS ? halvePhoto(whole) : whole;
   const { data, ...size } = image;
   return { state: { working: { frame, size } }, files: { [FILE]: new Uint8Array(data.buffer) } };
@@ -27,5 +28,5 @@ export function storeWorkingPhoto(source, rect) {
 
 export async function readWorkingPhoto(job) {
   const { frame, size } = job.state.working;
-  return { image: { data: new Uint8ClampedArray(await job.read(FILE)), ...size }, frame };
+  return { image: wrapRgbaBytes(await job.read(FILE), size), frame };
 }
