@@ -20,7 +20,7 @@ import { readWorkingPhoto, storeWorkingPhoto, viewOf } from './workingPhoto.js';
 const SHAPE_FILE = 'shape.mask';
 const SHAPE_GRID_SIDE = 480;
 // Indexed by pass: inference stops once the fused mask's uncertainty is below this, so two to four passes run.
-const STOP_UNCERTAINTIES = [0, 0.03, 0.07, Infinity];
+const STOP_UNCERTAINTIES = [0, 0.05, 0.07, Infinity];
 
 // Margins are fractions of the rect that they surround.
 const WORKING_MARGIN = 0.2;
