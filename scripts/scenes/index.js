@@ -16,10 +16,10 @@ const JPEG_OPTIONS = { quality: 82, trellisQuantization: true, quantizationTable
 const scenes = Object.entries(SCENE_VARIANTS).flatMap(([background, variants]) =>
   variants.flatMap((variant) => Object.keys(TABLE_EDGE).map((view) => [background, variant, view])),
 );
-const isWanted = (scene) =>
+const isSelected = (scene) =>
   Deno.args.length === 0 || Deno.args.some((part) => scene.join('-').includes(part));
 
-for (const scene of scenes.filter(isWanted)) {
+for (const scene of scenes.filter(isSelected)) {
   const { data, width, height } = develop(sceneFilm(...scene, SCENE_SIDE));
   const bytes = await sharp(data, { raw: { width, height, channels: 4 } })
     .jpeg(JPEG_OPTIONS)

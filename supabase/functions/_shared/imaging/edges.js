@@ -20,7 +20,7 @@ function lightAndTints({ data, width, height }) {
   return { light, red, blue };
 }
 
-function edgeStrengths(plane, { width, height }, [before, middle, after], radius) {
+function computeEdgeStrengths(plane, { width, height }, [before, middle, after], radius) {
   const data = new Uint8Array(plane.length);
   for (let y = 0, pixel = 0; y < height; y++) {
     const down = y >= radius && y < height - radius ? radius * width : 0;
@@ -35,11 +35,11 @@ function edgeStrengths(plane, { width, height }, [before, middle, after], radius
   return { data, width, height };
 }
 
-function edgesIn(plane, { weights, minEdge, overGrain }, plain, radius) {
-  const strengths = edgeStrengths(plane, plain, weights, radius);
+function thresholdEdges(plane, { weights, minEdge, overGrain }, textureSample, radius) {
+  const strengths = computeEdgeStrengths(plane, textureSample, weights, radius);
   return atLeast(
     strengths,
-    Math.ceil(Math.max(minEdge, overGrain * quantile(strengths, plain, GRAIN_QUANTILE))),
+    Math.ceil(Math.max(minEdge, overGrain * quantile(strengths, textureSample, GRAIN_QUANTILE))),
   );
 }
 
@@ -50,8 +50,8 @@ function edgesIn(plane, { weights, minEdge, overGrain }, plain, radius) {
 export function findEdges(image, textureSample, kernelRadius) {
   const { light, red, blue } = lightAndTints(image);
   return any(
-    edgesIn(light, LIGHT, textureSample, kernelRadius),
-    edgesIn(red, TINT, textureSample, kernelRadius),
-    edgesIn(blue, TINT, textureSample, kernelRadius),
+    thresholdEdges(light, LIGHT, textureSample, kernelRadius),
+    thresholdEdges(red, TINT, textureSample, kernelRadius),
+    thresholdEdges(blue, TINT, textureSample, kernelRadius),
   );
 }

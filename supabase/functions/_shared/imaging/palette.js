@@ -11,15 +11,16 @@ const [ALIKE, USED] = [0b01, 0b11];
 const cubeAt = (red, green, blue) => (red * CUBES_A_SIDE + green) * CUBES_A_SIDE + blue;
 const cubeOf = (data, at) =>
   cubeAt(data[at] >> CUBE_BITS, data[at + 1] >> CUBE_BITS, data[at + 2] >> CUBE_BITS);
-const around = (place) => [place - 1, place, place + 1].filter((near) => near >= 0 && near < CUBES_A_SIDE);
+const around = (coordinate) =>
+  [coordinate - 1, coordinate, coordinate + 1].filter((near) => near >= 0 && near < CUBES_A_SIDE);
 
 function mark(cubes, color, light) {
-  const places = color.map((level) => (level * light) >> CUBE_BITS);
-  if (cubes[cubeAt(...places)] === USED) return;
-  const [reds, greens, blues] = places.map(around);
+  const coordinates = color.map((level) => (level * light) >> CUBE_BITS);
+  if (cubes[cubeAt(...coordinates)] === USED) return;
+  const [reds, greens, blues] = coordinates.map(around);
   for (const red of reds)
     for (const green of greens) for (const blue of blues) cubes[cubeAt(red, green, blue)] |= ALIKE;
-  cubes[cubeAt(...places)] = USED;
+  cubes[cubeAt(...coordinates)] = USED;
 }
 
 function colorsIn({ data }, sample) {

@@ -77,11 +77,11 @@ export function partsOf(set) {
       for (let pixel = 0; pixel < labels.length; pixel++) if (data[pixel]) counts[labels[pixel]]++;
       return counts;
     },
-    where(isWanted) {
-      const wanted = new Uint8Array(parts.length + 1);
-      for (const { label } of parts.filter(isWanted)) wanted[label] = 1;
+    where(isSelected) {
+      const selectedLabels = new Uint8Array(parts.length + 1);
+      for (const { label } of parts.filter(isSelected)) selectedLabels[label] = 1;
       const result = emptySet(set);
-      for (let pixel = 0; pixel < labels.length; pixel++) result.data[pixel] = wanted[labels[pixel]];
+      for (let pixel = 0; pixel < labels.length; pixel++) result.data[pixel] = selectedLabels[labels[pixel]];
       return result;
     },
   };

@@ -1,9 +1,9 @@
 // Where a standing product meets the ground, judged from its outline.
-// A string pulled tight under the outline touches its feet, wheels or base, and spans the gaps between.
+// The lower convex hull of the outline touches its feet, wheels or base, and spans the gaps between.
 import { connectedParts } from '../../imaging/regions.js';
 
 const SMALLEST_ITEM = 0.03;
-// Where the string climbs more steeply than this, it has left the ground for a belly, handle or spout.
+// Where the hull climbs more steeply than this, it has left the ground for a belly, handle or spout.
 const STEEPEST_BASE = 0.72;
 // A long straight edge may climb faster and still be on the ground, as the side of a box does.
 const STEEPEST_STRAIGHT_BASE = 1.35;
@@ -22,7 +22,7 @@ function undersideOf(holds, { x, y, width, height }) {
   });
 }
 
-function stringUnder(underside) {
+function computeLowerHull(underside) {
   const slope = (from, to) => (underside[to] - underside[from]) / (to - from);
   const corners = [];
   underside.forEach((_, column) => {
@@ -67,9 +67,9 @@ function findGroundedSegments(hull, underside) {
   return grounded.filter(({ from, to }) => from >= leftLimit && to <= rightLimit);
 }
 
-function groundUnder(underside) {
-  const string = stringUnder(underside);
-  const grounded = findGroundedSegments(string, underside);
+function estimateGround(underside) {
+  const hull = computeLowerHull(underside);
+  const grounded = findGroundedSegments(hull, underside);
   const lowest = underside.indexOf(Math.max(...underside));
   const base = {
     from: Math.min(lowest, ...grounded.map(({ from }) => from)),
@@ -81,7 +81,7 @@ function groundUnder(underside) {
   const ground = underside.map((_, column) => {
     if (column <= base.from) return beyond(base.from, base.from - column);
     if (column >= base.to) return beyond(base.to, column - base.to);
-    const { from, slope } = string.find(({ to }) => column <= to);
+    const { from, slope } = hull.find(({ to }) => column <= to);
     return underside[from] + slope * (column - from);
   });
   return { base, ground };
@@ -99,6 +99,6 @@ export function footprints(mask) {
     .map(({ label, area, bounds }) => {
       const holds = (x, y) => labels[y * mask.width + x] === label;
       const underside = undersideOf(holds, bounds);
-      return { area, bounds, holds, underside, ...groundUnder(underside) };
+      return { area, bounds, holds, underside, ...estimateGround(underside) };
     });
 }

@@ -15,7 +15,7 @@ const NETWORK_SIZE = 144;
 const percent = (share) => `${(100 * share).toFixed(1)}%`;
 
 // The share of the product that the frame leaves out of the image.
-function croppedShare({ image, box }, frame) {
+function measureCroppedFraction({ image, box }, frame) {
   const visibleRect = clipRect(box, frame);
   if (visibleRect.width === box.width && visibleRect.height === box.height) return 0;
   let whole = 0;
@@ -41,7 +41,7 @@ export async function checkSubject(job, finder) {
 
   const shareOf = (set) => sizeOf(set) / Math.max(1, sizeOf(changes.product));
   const added = shareOf(changes.added);
-  const removed = shareOf(changes.removed) + croppedShare(cutout, frame);
+  const removed = shareOf(changes.removed) + measureCroppedFraction(cutout, frame);
   if (added + removed > MAX_AREA_DIFFERENCE) {
     throw new StepFailure(
       'subject_changed',

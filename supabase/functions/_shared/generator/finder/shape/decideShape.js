@@ -1,4 +1,4 @@
-// Turns the network's chances into a yes or no for each pixel, by a graph cut that weighs those chances,
+// Turns the network's probabilities into a yes or no for each pixel, by a graph cut that weighs those probabilities,
 // the colors nearby and the edges in the photo. No part of a product is left half see-through.
 import { boxBlurPlane } from '../../../imaging/blur.js';
 import { colorEvidence } from './colorEvidence.js';
@@ -20,9 +20,11 @@ const COST_UNITS = 64;
 
 const ACROSS = [1, -1, 0, 0, 1, -1, 1, -1];
 const DOWN = [0, 0, 1, -1, 1, -1, -1, 1];
-const LOG_ODDS = Float32Array.from({ length: 256 }, (_, chance) => Math.log((chance + 3) / (258 - chance)));
+const LOG_ODDS = Float32Array.from({ length: 256 }, (_, probability) =>
+  Math.log((probability + 3) / (258 - probability)),
+);
 
-// The pixels whose whole neighborhood has a chance from `low` to `high`.
+// The pixels whose whole neighborhood has a probability from `low` to `high`.
 function allAround({ data, width, height }, low, high, radius) {
   const outside = new Float32Array(data.length);
   for (let i = 0; i < data.length; i++) if (data[i] < low || data[i] > high) outside[i] = 1;
@@ -41,15 +43,15 @@ function cutCost({ data }, a, b, diagonal) {
   return Math.round(cost * COST_UNITS * (diagonal ? Math.SQRT1_2 : 1));
 }
 
-/** Gives a mask of only 0 and 255, from an image and the chances for its pixels. */
-export function decideShape(image, chances) {
+/** Gives a mask of only 0 and 255, from an image and the probabilities for its pixels. */
+export function decideShape(image, probabilities) {
   const { width, height } = image;
-  const product = allAround(chances, SURE_PRODUCT, 255, SLACK);
-  const background = allAround(chances, 0, SURE_BACKGROUND, SLACK);
+  const product = allAround(probabilities, SURE_PRODUCT, 255, SLACK);
+  const background = allAround(probabilities, 0, SURE_BACKGROUND, SLACK);
   const evidenceAt = colorEvidence(
     image,
-    allAround(chances, SAMPLE_PRODUCT, 255, SAMPLE_SLACK),
-    allAround(chances, 0, SAMPLE_BACKGROUND, SAMPLE_SLACK),
+    allAround(probabilities, SAMPLE_PRODUCT, 255, SAMPLE_SLACK),
+    allAround(probabilities, 0, SAMPLE_BACKGROUND, SAMPLE_SLACK),
   );
 
   const open = [];
@@ -62,7 +64,7 @@ export function decideShape(image, chances) {
   open.forEach((i, node) => {
     const x = i % width;
     const y = (i - x) / width;
-    pull[node] = (LOG_ODDS[chances.data[i]] + COLOR_WEIGHT * evidenceAt(x, y)) * COST_UNITS;
+    pull[node] = (LOG_ODDS[probabilities.data[i]] + COLOR_WEIGHT * evidenceAt(x, y)) * COST_UNITS;
     for (let k = 0; k < LINKS; k++) {
       if (x + ACROSS[k] < 0 || x + ACROSS[k] >= width || y + DOWN[k] < 0 || y + DOWN[k] >= height) continue;
       const other = i + DOWN[k] * width + ACROSS[k];
