@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
-import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import sharp from 'sharp';
 import { ROOT } from '../lib/run.js';
+import { folderWith } from './folderWith.js';
 
 const SAMPLE_PHOTO = join(ROOT, 'dev/samples/product.jpg');
 
@@ -18,16 +19,14 @@ async function readSize(path) {
 }
 
 describe('rendering an invalid file and then a photo', () => {
-  const outputDirectory = mkdtempSync(join(tmpdir(), 'plinth-'));
+  const outputDirectory = folderWith({ after }, { 'invalid.jpg': 'not an image' });
   const getOutputPath = (fileName) => join(outputDirectory, fileName);
   let exitCode;
 
   before(() => {
-    writeFileSync(getOutputPath('invalid.jpg'), 'not an image');
     const photos = [getOutputPath('invalid.jpg'), SAMPLE_PHOTO];
     exitCode = runRender(...photos, '--backgrounds', 'white_studio', '--out', outputDirectory).status;
   });
-  after(() => rmSync(outputDirectory, { recursive: true }));
 
   test('exits with code 1', () => assert.equal(exitCode, 1));
 

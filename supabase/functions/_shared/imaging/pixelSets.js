@@ -87,6 +87,8 @@ export function partsOf(set) {
   };
 }
 
+export const selectLargestPart = (set) => partsOf(set).where((_, sizeRank) => sizeRank === 0);
+
 /** The level of `mask` that `share` of the set's pixels do not exceed. */
 export function quantile(mask, { data }, share) {
   const counts = new Int32Array(256);

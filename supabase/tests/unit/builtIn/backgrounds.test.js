@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { runResult } from '../../../../scripts/lib/localPipeline.js';
-import { BACKGROUNDS, goalOf } from '../../../functions/_shared/catalog.js';
+import { BACKGROUNDS, GOALS } from '../../../functions/_shared/catalog.js';
 import {
   SCENE_VARIANTS,
   sceneUrl,
@@ -12,7 +12,6 @@ import { assertAtLeast, assertAtMost } from '../../support/assertRange.js';
 import { drawnMug } from '../../support/drawnMug.js';
 import { getColorAtSource, getColorDistance, getMeanColor, renderResult } from './renderedResult.js';
 
-const CATALOG_BACKGROUNDS = Object.keys(BACKGROUNDS).filter((name) => goalOf(name) === 'catalog');
 const WHITE = [255, 255, 255];
 
 const { chain, cutout } = await drawnMug();
@@ -70,7 +69,7 @@ Deno.test('Marble reflects the color of the product', async () => {
   assertAtLeast(redUnderRedMug - redUnderBlueMug, 8);
 });
 
-for (const background of CATALOG_BACKGROUNDS) {
+for (const background of GOALS.catalog.backgrounds) {
   Deno.test(`three attempts at ${background} give three different backdrops`, async () => {
     const backdropColors = [];
     for (const attempt of [1, 2, 3]) {

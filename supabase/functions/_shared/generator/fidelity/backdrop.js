@@ -2,7 +2,7 @@
 // thing has an outline, so the backdrop is whatever can be reached without crossing an edge.
 import { findEdges } from '../../imaging/edges.js';
 import { coloredLike } from '../../imaging/palette.js';
-import { all, any, grown, not, partsOf, shrunk } from '../../imaging/pixelSets.js';
+import { all, any, grown, not, partsOf, selectLargestPart, shrunk } from '../../imaging/pixelSets.js';
 
 const EDGE_KERNEL_RADIUS = 1;
 // Edges are thickened by this many pixels, to close the gaps where an outline is faint.
@@ -17,7 +17,7 @@ const CONCAVITY_RADIUS = 28;
 
 // Holes and narrow concavities are cut off from the backdrop by the product itself, so only color can classify them.
 function findConcavities(outside) {
-  const openArea = partsOf(shrunk(outside, CONCAVITY_RADIUS)).where((_, sizeRank) => sizeRank === 0);
+  const openArea = selectLargestPart(shrunk(outside, CONCAVITY_RADIUS));
   return all(outside, not(grown(openArea, CONCAVITY_RADIUS)));
 }
 

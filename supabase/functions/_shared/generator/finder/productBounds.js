@@ -8,7 +8,7 @@ import { keepItems } from './shape/keepItems.js';
 import { viewOf } from './workingPhoto.js';
 
 // Below one half, so an uncertain part is still inside the next crop.
-export const CANDIDATE_PROBABILITY = 100;
+const CANDIDATE_PROBABILITY = 100;
 
 /** Returns the bounds of the non-zero pixels of `mask`. Throws `no_subject` if there are none. */
 export function requireBounds(mask) {
@@ -17,12 +17,14 @@ export function requireBounds(mask) {
   return bounds;
 }
 
+/** Returns a 0-or-255 mask of the pixels of `image` that may belong to the product. */
+export function findCandidateMask(image, probabilities) {
+  return keepItems(growByColor(image, probabilities), wholeRect(image), CANDIDATE_PROBABILITY).mask;
+}
+
 /** Returns the product's bounds within `searchRect`, in source pixels, according to `passes`. */
 export function estimateProductBounds(photo, passes, searchRect) {
-  const probabilities = growByColor(
-    viewOf(photo, searchRect, INPUT_SIZE),
-    fusePasses(passes, searchRect, INPUT_SIZE),
-  );
-  const { mask } = keepItems(probabilities, wholeRect(INPUT_SIZE), CANDIDATE_PROBABILITY);
+  const image = viewOf(photo, searchRect, INPUT_SIZE);
+  const mask = findCandidateMask(image, fusePasses(passes, searchRect, INPUT_SIZE));
   return fromGrid(requireBounds(mask), searchRect, INPUT_SIZE);
 }

@@ -3,13 +3,11 @@
 import { findEdges } from '../../../imaging/edges.js';
 import { coloredLike } from '../../../imaging/palette.js';
 import { any, atLeast, not, partsOf, PIXELS_A_WORD } from '../../../imaging/pixelSets.js';
-import { HALF, wholeRect } from '../../../imaging/regions.js';
+import { HALF } from '../../../imaging/regions.js';
 import { resizeMask } from '../../../imaging/resize.js';
 import { fusePasses } from '../inference/fusePasses.js';
-import { CANDIDATE_PROBABILITY, requireBounds } from '../productBounds.js';
+import { findCandidateMask, requireBounds } from '../productBounds.js';
 import { fromGrid, gridFor, toGrid } from '../rects.js';
-import { growByColor } from '../shape/growByColor.js';
-import { keepItems } from '../shape/keepItems.js';
 import { viewOf } from '../workingPhoto.js';
 import { EDGE_RESPONSE_RADIUS, findEnclosedRegions } from './enclosedRegions.js';
 import { findFalseHoles } from './falseHoles.js';
@@ -23,13 +21,12 @@ const MIN_EDGE_AREA = 24;
 const PART_PROBABILITY = 220;
 
 function analyzeScene(image, probabilities) {
-  const { mask } = keepItems(growByColor(image, probabilities), wholeRect(image), CANDIDATE_PROBABILITY);
-  const foreground = atLeast(mask, HALF);
+  const foreground = atLeast(findCandidateMask(image, probabilities), HALF);
   const allEdges = partsOf(findEdges(image, not(foreground), EDGE_RESPONSE_RADIUS));
   const edges = allEdges.where(({ area }) => area >= MIN_EDGE_AREA);
-  const objects = any(foreground, findEnclosedRegions({ image, foreground, edges }, EDGE_RESPONSE_RADIUS));
-  const backdropColored = coloredLike(image, not(any(objects, edges))).alike;
-  return { image, probabilities, foreground, edges, backdropColored };
+  const enclosed = findEnclosedRegions({ image, foreground, edges }, EDGE_RESPONSE_RADIUS);
+  const backdropColored = coloredLike(image, not(any(foreground, enclosed, edges))).alike;
+  return { image, probabilities, foreground, edges, enclosed, backdropColored };
 }
 
 /**

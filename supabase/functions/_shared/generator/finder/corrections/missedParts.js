@@ -1,6 +1,15 @@
 // Finds what the network missed on a plain backdrop: a thin part, a second item, or a cap of the backdrop's color.
 import { findEdges } from '../../../imaging/edges.js';
-import { all, any, emptySet, grown, not, partsOf, sizeOf } from '../../../imaging/pixelSets.js';
+import {
+  all,
+  any,
+  emptySet,
+  grown,
+  not,
+  partsOf,
+  selectLargestPart,
+  sizeOf,
+} from '../../../imaging/pixelSets.js';
 import { wholeRect } from '../../../imaging/regions.js';
 import { requireBounds } from '../productBounds.js';
 import { reachesBorder } from '../rects.js';
@@ -41,11 +50,11 @@ function isCap({ bounds, relativeArea, relativeJointLength, jointFraction }, pro
   return isAttached && isOnTop && relativeArea <= MAX_CAP_AREA;
 }
 
-function selectRegions(scene, ballRadius, isProductRegion) {
+function selectRegions(scene, enclosed, isProductRegion) {
   const { image, foreground, edges, backdropColored } = scene;
   const productArea = sizeOf(foreground);
   const outlinedProduct = grown(foreground, OUTLINE_WIDTH);
-  const candidates = all(findEnclosedRegions(scene, ballRadius), not(outlinedProduct));
+  const candidates = all(enclosed, not(outlinedProduct));
   const backdropBoundary = grown(not(any(candidates, outlinedProduct)), 1);
   const outsideEdgeArea = sizeOf(all(edges, not(outlinedProduct)));
 
@@ -92,12 +101,10 @@ export function findMissedParts(scene) {
   const { foreground, edges } = scene;
   const productBounds = requireBounds(foreground);
   const capBallRadius = Math.ceil(CAP_BALL_RADIUS * Math.sqrt(sizeOf(foreground)));
-  const caps = selectRegions(scene, capBallRadius, (region) => isCap(region, productBounds));
-  const cap = partsOf(caps).where((_, sizeRank) => sizeRank === 0);
-  const parts = any(
-    fillRowSpans(all(cap, edges)),
-    selectRegions(scene, EDGE_RESPONSE_RADIUS, isThinPartOrItem),
-  );
+  const capCandidates = findEnclosedRegions(scene, capBallRadius);
+  const caps = selectRegions(scene, capCandidates, (region) => isCap(region, productBounds));
+  const cap = selectLargestPart(caps);
+  const parts = any(fillRowSpans(all(cap, edges)), selectRegions(scene, scene.enclosed, isThinPartOrItem));
   const joints = all(grown(parts, OUTLINE_WIDTH + 1), grown(foreground, OUTLINE_WIDTH));
   return any(parts, joints);
 }

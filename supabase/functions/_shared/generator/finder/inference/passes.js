@@ -2,7 +2,7 @@
 import { runNetwork } from '../network.js';
 import { viewOf } from '../workingPhoto.js';
 
-// The largest input whose inference fits the CPU limit of a step.
+// A smaller input loses accuracy, and a larger one comes too close to the CPU limit of a step.
 export const INPUT_SIZE = { width: 256, height: 256 };
 
 const getFileName = (passIndex) => `pass${passIndex}.mask`;

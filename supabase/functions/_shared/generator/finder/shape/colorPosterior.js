@@ -1,3 +1,5 @@
+import { HALF } from '../../../imaging/regions.js';
+
 const BITS_PER_CHANNEL = 4;
 const DROPPED_BITS = 8 - BITS_PER_CHANNEL;
 const BIN_COUNT = 1 << (3 * BITS_PER_CHANNEL);
@@ -11,14 +13,14 @@ function getBin(data, offset) {
   return (red << (2 * BITS_PER_CHANNEL)) | (green << BITS_PER_CHANNEL) | blue;
 }
 
-/** Returns P(foreground | color) for each pixel, from histograms of the pixels that the two predicates select. */
-export function computeColorPosterior({ data, width, height }, isForeground, isBackground) {
+/** Returns P(foreground | color) for each pixel, from histograms of the foreground and background of `probabilities`. */
+export function computeColorPosterior({ data, width, height }, probabilities) {
   const posterior = new Float32Array(width * height);
   const foregroundCounts = new Float32Array(BIN_COUNT);
   const backgroundCounts = new Float32Array(BIN_COUNT).fill(PSEUDO_COUNT_FRACTION * posterior.length);
   for (let i = 0; i < posterior.length; i++) {
-    if (isForeground(i)) foregroundCounts[getBin(data, i * 4)]++;
-    else if (isBackground(i)) backgroundCounts[getBin(data, i * 4)]++;
+    if (probabilities.data[i] >= HALF) foregroundCounts[getBin(data, i * 4)]++;
+    else backgroundCounts[getBin(data, i * 4)]++;
   }
   for (let i = 0; i < posterior.length; i++) {
     const bin = getBin(data, i * 4);

@@ -12,11 +12,7 @@ const CONNECTION_THRESHOLD = 50;
 /** Returns a copy of `probabilities`, raised wherever the foreground grew. */
 export function growByColor(image, probabilities) {
   const { data } = probabilities;
-  const posterior = computeColorPosterior(
-    image,
-    (i) => data[i] >= HALF,
-    (i) => data[i] < HALF,
-  );
+  const posterior = computeColorPosterior(image, probabilities);
   const grown = data.map((probability, i) =>
     Math.max(probability, GROWN_PROBABILITY * ramp(MIN_POSTERIOR, FULL_POSTERIOR, posterior[i])),
   );
